@@ -1,0 +1,1 @@
+// Jest maps global.css here: Metro compiles the stylesheet, and Jest cannot parse it.
