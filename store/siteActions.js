@@ -1,0 +1,135 @@
+import { LIMITS } from '../utils/input/limits'
+import { scanDraftCleared, selectScanDraft } from './scanDraftSlice'
+import { selectIsSiteLocked } from './siteLocks'
+import { selectSiteById, selectSites, siteDeleted, sitesPatched, siteUpdated } from './sitesSlice'
+import { trackEvent } from './statistics'
+import { getPhotoPath, getSiteDirectory } from './storage/paths'
+import { parseSiteChanges } from './storage/schemas'
+
+/** Changing these fields does not count as an edit, so it keeps updatedAt. */
+const VIEW_FIELDS = ['clearSky']
+const YIELD_INPUT_FIELDS = ['lat', 'lon', 'roofFaces', 'obstruction']
+
+/** Later than every site's updatedAt even after the clock was set back, or the site would lock. */
+export function createUpdatedAt(state, clock) {
+  const [newestSite] = selectSites(state)
+  const earliestMs = newestSite ? Date.parse(newestSite.updatedAt) + 1 : 0
+  return new Date(Math.max(clock.getNow().getTime(), earliestMs)).toISOString()
+}
+
+/** Returns `site` itself when `changes` alters no value. Throws for an invalid change. */
+export function applySiteChanges(site, changes) {
+  const changedEntries = Object.entries(parseSiteChanges(changes)).filter(
+    ([key, value]) => JSON.stringify(value) !== JSON.stringify(site[key]),
+  )
+  if (changedEntries.length === 0) return site
+  const changedSite = { ...site, ...Object.fromEntries(changedEntries) }
+  if (site.cachedReport && changedEntries.some(([key]) => YIELD_INPUT_FIELDS.includes(key))) {
+    changedSite.cachedReport = { ...site.cachedReport, sourceKey: null }
+  }
+  return changedSite
+}
+
+/** Does nothing for a locked or deleted site. */
+export function editSite(siteId, changes) {
+  return (dispatch, getState, { clock }) => {
+    const site = selectSiteById(getState(), siteId)
+    if (!site || selectIsSiteLocked(getState(), siteId)) return
+    const changedSite = applySiteChanges(site, changes)
+    if (changedSite === site) return
+    if (Object.keys(changes).every((key) => VIEW_FIELDS.includes(key))) {
+      dispatch(sitesPatched([changedSite]))
+    } else {
+      dispatch(siteUpdated({ ...changedSite, updatedAt: createUpdatedAt(getState(), clock) }))
+    }
+  }
+}
+
+/** A locked site keeps its updatedAt, so a rename does not unlock it. */
+export function renameSite(siteId, name) {
+  return (dispatch, getState) => {
+    const site = selectSiteById(getState(), siteId)
+    const changes = { name: name.trim() }
+    if (site && selectIsSiteLocked(getState(), siteId)) {
+      dispatch(sitesPatched([applySiteChanges(site, changes)]))
+    } else {
+      dispatch(editSite(siteId, changes))
+    }
+  }
+}
+
+export function deleteSite(siteId) {
+  return async (dispatch, getState, { autosave }) => {
+    if (selectScanDraft(getState())?.siteId === siteId) dispatch(scanDraftCleared())
+    dispatch(siteDeleted(siteId))
+    await autosave.flush()
+  }
+}
+
+/** A photo whose file is missing is left out. */
+async function copyPhotos(photos, siteId, { files, createId }) {
+  const copies = []
+  try {
+    for (const photo of photos) {
+      if (!(await files.exists(photo.path))) continue
+      const id = createId()
+      const path = getPhotoPath(siteId, id)
+      await files.copy(photo.path, path)
+      copies.push({ ...photo, id, path })
+    }
+  } catch (error) {
+    await files.remove(getSiteDirectory(siteId))
+    throw error
+  }
+  return copies
+}
+
+/**
+ * Resolves to the new site's id, or to null for a locked site. Rejects, and changes nothing, when a
+ * photo cannot be copied. `name` is cut to the length limit.
+ */
+export function duplicateSite(siteId, name) {
+  return (dispatch, getState, services) =>
+    services.enqueuePhotoTask(async () => {
+      const site = selectSiteById(getState(), siteId)
+      if (!site || selectIsSiteLocked(getState(), siteId)) return null
+      const id = services.createId()
+      const shortName = Array.from(name.trim()).slice(0, LIMITS.name.maxLength).join('')
+      const photos = await copyPhotos(site.photos, id, services)
+      dispatch(
+        siteUpdated({
+          ...applySiteChanges(site, { name: shortName, photos }),
+          id,
+          createdAt: services.clock.getNow().toISOString(),
+          updatedAt: createUpdatedAt(getState(), services.clock),
+        }),
+      )
+      dispatch(trackEvent('site_duplicated'))
+      await services.autosave.flush()
+      return id
+    })
+}
+
+/**
+ * Saves, then removes those of the `photos`' files that no site refers to. After a failure the
+ * files remain, and the clean-up of the next launch removes them.
+ */
+export function releasePhotos(photos) {
+  return async (_dispatch, getState, { files, autosave }) => {
+    if (!(await autosave.flush())) return
+    const usedPaths = new Set(
+      selectSites(getState()).flatMap((site) => site.photos.map((photo) => photo.path)),
+    )
+    await Promise.allSettled(
+      photos.filter(({ path }) => !usedPaths.has(path)).map(({ path }) => files.remove(path)),
+    )
+  }
+}
+
+export function deletePhoto(siteId, photoId) {
+  return async (dispatch, getState) => {
+    const photos = selectSiteById(getState(), siteId)?.photos ?? []
+    dispatch(editSite(siteId, { photos: photos.filter((photo) => photo.id !== photoId) }))
+    await dispatch(releasePhotos(photos.filter((photo) => photo.id === photoId)))
+  }
+}
