@@ -11,6 +11,7 @@ export const colors = {
   outline: 'rgba(0,0,0,0.6)',
 
   primary: '#fafafa',
+  thumb: '#fafafa',
   secondary: '#a1a1aa',
   accent: '#facc15',
   accentTint: 'rgba(250,204,21,0.14)',
@@ -31,6 +32,7 @@ export const colors = {
   skyZenith: '#1e3a5f',
   skyHorizon: '#2b5d9b',
   ground: '#09090b',
+  overhang: '#3f3f46',
   night: '#0f172a',
   blueHour: '#3b82f6',
   goldenHour: '#f59e0b',
@@ -49,6 +51,7 @@ export const nightColors = {
   outline: 'rgba(0,0,0,0.8)',
 
   primary: '#ff4d42',
+  thumb: '#7a1410',
   secondary: '#f2382e',
   accent: '#f2382e',
   accentTint: 'rgba(255,60,48,0.14)',
@@ -69,6 +72,7 @@ export const nightColors = {
   skyZenith: '#1a0202',
   skyHorizon: '#330606',
   ground: '#000000',
+  overhang: '#4d0b08',
   night: '#1a0202',
   blueHour: '#4d0b08',
   goldenHour: '#8f1c17',
@@ -99,6 +103,7 @@ export const printColors = {
   skyZenith: '#eff6ff',
   skyHorizon: '#bfdbfe',
   ground: '#d4d4d8',
+  overhang: '#a1a1aa',
 }
 
 export const radii = { card: 20, control: 12 }
@@ -112,3 +117,5 @@ export const fonts = {
 }
 
 export const MIN_TOUCH_SIZE = 44
+export const SCREEN_PADDING = 16
+export const CARD_PADDING = 16

@@ -1,1 +1,42 @@
-export default {}
+export default {
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  done: 'Done',
+  save: 'Save',
+  delete: 'Delete',
+  undo: 'Undo',
+  retry: 'Try again',
+  continue: 'Continue',
+  openSystemSettings: 'Open phone settings',
+  kWhPerYear: 'kWh a year',
+  tilt: 'Tilt',
+  facing: 'Facing',
+  elevation: 'Elevation',
+  azimuth: 'Azimuth',
+
+  money: '%{symbol}%{amount}',
+  moneyWithLetters: '%{symbol}\u00a0%{amount}',
+  percent: '%{value}%',
+  hours: '%{hours}\u00a0h',
+  minutes: '%{minutes}\u00a0min',
+  timeZone: '%{city} time (%{offset})',
+  compassPoints: ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'],
+
+  fieldError: {
+    required: 'This cannot be empty.',
+    tooLong: 'Use %{maxLength} characters at most.',
+    notNumber: 'Enter a number, such as %{example}.',
+    tooSmall: 'Enter %{min} or more.',
+    tooLarge: 'Enter %{max} or less.',
+  },
+  saveFailed: {
+    title: 'Your latest changes are not saved',
+    body: 'The phone may be out of space. Free some up and keep Sunsill open, and nothing is lost.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    body: 'Your saved sites are safe on this phone.',
+    restart: 'Back to my sites',
+  },
+}

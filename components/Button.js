@@ -1,0 +1,50 @@
+import { ActivityIndicator } from 'react-native'
+import { usePalette } from '../hooks/usePalette'
+import AppText from './AppText'
+import Icon from './Icon'
+import PressableScale from './PressableScale'
+
+const VARIANTS = {
+  primary: { surface: 'accent', tone: 'onAccent' },
+  secondary: { surface: 'control', tone: 'primary' },
+  good: { surface: 'goodTint', tone: 'good' },
+  danger: { surface: 'dangerTint', tone: 'danger' },
+  plain: { tone: 'secondary' },
+}
+
+/** A pill button. `isCompact` is the 44-point size for rows; `isBusy` shows a spinner. */
+export default function Button({
+  label,
+  icon,
+  variant = 'primary',
+  isCompact = false,
+  isBusy = false,
+  onPress,
+  ...props
+}) {
+  const palette = usePalette()
+  const { surface, tone } = VARIANTS[variant]
+  return (
+    <PressableScale
+      aria-label={label}
+      aria-busy={isBusy}
+      onPress={isBusy ? undefined : onPress}
+      className={`flex-row items-center justify-center gap-2 rounded-full py-2 ${
+        isCompact ? 'min-h-11 px-4' : 'min-h-[54px] px-5'
+      }`}
+      style={{ backgroundColor: palette[surface] }}
+      {...props}
+    >
+      {isBusy && <ActivityIndicator color={palette[tone]} />}
+      {icon && !isBusy && <Icon name={icon} tone={tone} size={isCompact ? 18 : 21} />}
+      <AppText
+        variant="heading"
+        tone={tone}
+        className="shrink text-center"
+        style={!isCompact && { fontSize: 17, lineHeight: 22 }}
+      >
+        {label}
+      </AppText>
+    </PressableScale>
+  )
+}

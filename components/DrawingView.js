@@ -1,0 +1,64 @@
+import { memo, useId } from 'react'
+import { View } from 'react-native'
+import Svg, {
+  Circle,
+  ClipPath,
+  Defs,
+  G,
+  Line,
+  LinearGradient,
+  Path,
+  Pattern,
+  RadialGradient,
+  Rect,
+  Stop,
+  Text,
+} from 'react-native-svg'
+import { scopeDefinitionIds } from '../utils/drawing/shapes'
+import { fonts } from './theme'
+
+const SHAPE_COMPONENTS = {
+  circle: Circle,
+  clipPath: ClipPath,
+  g: G,
+  line: Line,
+  linearGradient: LinearGradient,
+  path: Path,
+  pattern: Pattern,
+  radialGradient: RadialGradient,
+  rect: Rect,
+  stop: Stop,
+  text: Text,
+}
+
+function renderShapes(shapes, scope) {
+  return shapes?.map(({ type, children, text, font = 'regular', ...attributes }, index) => {
+    const ShapeComponent = SHAPE_COMPONENTS[type]
+    const fontProps = type === 'text' && { fontFamily: fonts[font] }
+    return (
+      <ShapeComponent key={index} {...fontProps} {...scopeDefinitionIds(attributes, scope)}>
+        {text ?? renderShapes(children, scope)}
+      </ShapeComponent>
+    )
+  })
+}
+
+/** Draws a drawing of utils/drawing. Without `accessibilityLabel` it is decorative. */
+function DrawingView({ drawing, accessibilityLabel, style }) {
+  const scope = useId().replace(/\W/g, '')
+  const { width, height, definitions, shapes } = drawing
+  const accessibilityProps = accessibilityLabel
+    ? { accessible: true, role: 'img', 'aria-label': accessibilityLabel }
+    : { 'aria-hidden': true }
+
+  return (
+    <View style={[{ width, height }, style]} {...accessibilityProps}>
+      <Svg width={width} height={height} style={{ pointerEvents: 'none' }}>
+        {definitions && <Defs>{renderShapes(definitions, scope)}</Defs>}
+        {renderShapes(shapes, scope)}
+      </Svg>
+    </View>
+  )
+}
+
+export default memo(DrawingView)

@@ -1,0 +1,7 @@
+import Ionicons from '@expo/vector-icons/Ionicons'
+import { usePalette } from '../hooks/usePalette'
+
+/** A decorative Ionicons glyph; the control around it carries the label. */
+export default function Icon({ name, size = 20, tone = 'primary' }) {
+  return <Ionicons name={name} size={size} color={usePalette()[tone]} aria-hidden />
+}

@@ -1,0 +1,9 @@
+import { useMemo } from 'react'
+import { createSkyIllustration } from '../utils/drawing/skyIllustration'
+import DrawingView from './DrawingView'
+import { colors } from './theme'
+
+export default function SkyIllustration({ size }) {
+  const drawing = useMemo(() => createSkyIllustration({ size, palette: colors }), [size])
+  return <DrawingView drawing={drawing} />
+}

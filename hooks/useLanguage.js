@@ -1,0 +1,6 @@
+import { useContext } from 'react'
+import { LocalizationContext } from './useLocalization'
+
+export function useLanguage() {
+  return useContext(LocalizationContext).language
+}

@@ -1,0 +1,6 @@
+import { useContext } from 'react'
+import { LocalizationContext } from './useLocalization'
+
+export function useTranslation() {
+  return useContext(LocalizationContext).translate
+}
