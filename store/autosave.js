@@ -37,10 +37,10 @@ export function createAutosave(store, files) {
     })
   }
 
-  /** The current state must be the one that was just loaded. */
+  /** At the first call, the current state must be the one that was just loaded. */
   function start() {
     let previousState = store.getState()
-    writeState = createStateWriter(files, previousState)
+    writeState ??= createStateWriter(files, previousState)
     unsubscribe = store.subscribe(() => {
       const state = store.getState()
       const hasChanged = STORED_SLICE_NAMES.some((name) => state[name] !== previousState[name])

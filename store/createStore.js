@@ -1,4 +1,4 @@
-import { configureStore } from '@reduxjs/toolkit'
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit'
 
 import { createAutosave } from './autosave'
 import { entitlementReducer } from './entitlementSlice'
@@ -34,7 +34,9 @@ export function createAppStore(services) {
         thunk: { extraArgument },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(createStatisticsMiddleware(services.analytics)),
+      })
+        .prepend(createListenerMiddleware({ extra: extraArgument }).middleware)
+        .concat(createStatisticsMiddleware(services.analytics)),
   })
   extraArgument.autosave = createAutosave(store, services.files)
   return store

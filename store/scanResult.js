@@ -1,3 +1,4 @@
+import { MAX_PHOTO_COUNT } from '../utils/input/limits'
 import { mergeHorizons, ZENITH_DEG } from '../utils/shade/obstruction'
 
 /** A scan's ceiling is ZENITH_DEG wherever it traced no overhang. */
@@ -24,7 +25,7 @@ export function getRescanChanges(site, draft) {
       ceiling: mergeCeilings(ceiling, draft.obstruction.ceiling),
       deciduous: mergeDeciduous(deciduous, draft.obstruction.deciduous),
     },
-    photos: [...site.photos, ...newPhotos],
+    photos: [...site.photos, ...newPhotos].slice(0, MAX_PHOTO_COUNT),
     headingAccuracyDeg: draft.headingAccuracyDeg ?? site.headingAccuracyDeg,
   }
 }

@@ -1,4 +1,5 @@
 import { LIMITS } from '../utils/input/limits'
+import { releasePhotos } from './photoCleanup'
 import { scanDraftCleared, selectScanDraft } from './scanDraftSlice'
 import { selectIsSiteLocked } from './siteLocks'
 import { selectSiteById, selectSites, siteDeleted, sitesPatched, siteUpdated } from './sitesSlice'
@@ -108,22 +109,6 @@ export function duplicateSite(siteId, name) {
       await services.autosave.flush()
       return id
     })
-}
-
-/**
- * Saves, then removes those of the `photos`' files that no site refers to. After a failure the
- * files remain, and the clean-up of the next launch removes them.
- */
-export function releasePhotos(photos) {
-  return async (_dispatch, getState, { files, autosave }) => {
-    if (!(await autosave.flush())) return
-    const usedPaths = new Set(
-      selectSites(getState()).flatMap((site) => site.photos.map((photo) => photo.path)),
-    )
-    await Promise.allSettled(
-      photos.filter(({ path }) => !usedPaths.has(path)).map(({ path }) => files.remove(path)),
-    )
-  }
 }
 
 export function deletePhoto(siteId, photoId) {

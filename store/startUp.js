@@ -1,4 +1,8 @@
+import { addListener } from '@reduxjs/toolkit'
+
 import { storedDataLoaded } from './lifecycleActions'
+import { orphanCleanupListener } from './photoCleanup'
+import { reportCacheListener } from './reportCache'
 import { selectLoadStatus } from './sitesSlice'
 import { flushStatistics, reportCrash } from './statistics'
 import { readStoredData } from './storage/stateFiles'
@@ -7,8 +11,14 @@ import { readStoredData } from './storage/stateFiles'
 export function loadStoredData() {
   return async (dispatch, getState, { files, appState, crashes, autosave, stopCallbacks }) => {
     const storedData = await readStoredData(files)
-    if (selectLoadStatus(getState()) === 'ready') return
-    dispatch(storedDataLoaded(storedData))
+    // React can run the calling effect twice.
+    if (stopCallbacks.length > 0) return
+
+    for (const listener of [reportCacheListener, orphanCleanupListener]) {
+      const removeListener = dispatch(addListener(listener))
+      stopCallbacks.push(() => removeListener({ cancelActive: true }))
+    }
+    if (selectLoadStatus(getState()) === 'loading') dispatch(storedDataLoaded(storedData))
     autosave.start()
 
     stopCallbacks.push(

@@ -4,7 +4,7 @@
 
 import * as v from 'valibot'
 
-export const FORMAT_VERSION = 1
+const FORMAT_VERSION = 1
 
 function getTemporaryPath(path) {
   return `${path}.tmp`
@@ -30,10 +30,18 @@ export function parseDocument(json, schema) {
   return result.success ? result.output : null
 }
 
+export function isNewerFormat(json) {
+  return json?.formatVersion > FORMAT_VERSION
+}
+
+/** The unvalidated content of the file or, when that is absent or truncated, of its temporary file. */
+export async function readDocumentJson(files, path) {
+  return (await readJson(files, path)) ?? readJson(files, getTemporaryPath(path))
+}
+
 /** Resolves to null when neither file holds a valid document. */
 export async function readDocument(files, path, schema) {
-  const json = (await readJson(files, path)) ?? (await readJson(files, getTemporaryPath(path)))
-  return parseDocument(json, schema)
+  return parseDocument(await readDocumentJson(files, path), schema)
 }
 
 /** Whether a write to `path` ever completed its temporary file. */

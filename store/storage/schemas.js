@@ -56,7 +56,7 @@ function isFlagArray(values) {
 
 const idSchema = createPatternSchema(ID_PATTERN)
 const finiteSchema = v.custom(Number.isFinite, 'Expected a finite number')
-const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0))
+const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(1_000_000_000))
 const timestampSchema = v.custom(
   (value) => typeof value === 'string' && TIMESTAMP_PATTERN.test(value) && Date.parse(value) >= 0,
   'Expected an ISO 8601 timestamp in UTC',
@@ -144,6 +144,7 @@ export const scanDraftSchema = v.object({
   obstruction: obstructionSchema,
   photos: editableSiteEntries.photos,
   headingAccuracyDeg: editableSiteEntries.headingAccuracyDeg,
+  headingOffsetDeg: v.optional(finiteSchema, 0),
 })
 
 /** An absent or invalid setting takes its default and resets no other setting. */
@@ -166,3 +167,8 @@ export const entitlementSchema = v.object({
 })
 
 export const siteCounterSchema = v.object({ lastNumber: countSchema })
+
+export const backupManifestSchema = v.object({
+  lastSiteNumber: countSchema,
+  siteIds: v.array(idSchema),
+})
