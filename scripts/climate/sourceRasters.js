@@ -41,8 +41,6 @@ export async function readGeoTiffCellMeans(filePath) {
  * the result is indexed by `cellIndex * bandCount + bandIndex`.
  */
 export async function readHdf5CellMeans(filePath, datasetName, decodePixel) {
-  // h5wasm is an ES module only; the lint resolver does not read its export map.
-  // eslint-disable-next-line import/no-unresolved
   const hdf5 = await import('h5wasm/node')
   await hdf5.ready
   const file = new hdf5.File(filePath, 'r')
