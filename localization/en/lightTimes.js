@@ -1,9 +1,9 @@
 export default {
   title: 'Light times',
-  daylight: 'Daylight',
   daylightOnDate: 'Daylight · %{date}',
   polarDay: 'Sun does not set',
   polarNight: 'Sun does not rise',
+  remoteTimeZone: 'Times are local to this place, where it is now %{time}.',
   curveSummary: 'The sun’s elevation through the day. It peaks at %{elevation}.',
   events: {
     blueHour: 'Blue hour',

@@ -63,7 +63,9 @@ export function computeLightDay({ location, localDate, obstruction = createEmpty
 
   return {
     location,
+    localDate,
     bounds,
+    peakElevationDeg: Math.max(...points.map((point) => point.elevationDeg)),
     points,
     periods,
     horizonEvents,

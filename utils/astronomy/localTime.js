@@ -74,6 +74,14 @@ export function resolveTimeZone({ lat, lon, timeZone }) {
   return isKnownTimeZone(timeZone) ? timeZone : lookUpTimeZone({ lat, lon })
 }
 
+/** Whether clocks in the two zones differ at `date`. An unknown `otherTimeZone` gives false. */
+export function hasDifferentOffset(date, timeZone, otherTimeZone) {
+  return (
+    isKnownTimeZone(otherTimeZone) &&
+    getUtcOffsetMinutes(date, timeZone) !== getUtcOffsetMinutes(date, otherTimeZone)
+  )
+}
+
 export function listTimeZones() {
   return loadZoneDatabase().names()
 }

@@ -75,3 +75,8 @@ export function resolveLocationDraft(draft, decimalSeparator) {
       : { ...coordinates, elevationM: elevation.value, timeZone, isApproximate },
   }
 }
+
+/** Compares at the precision of the coordinates field, about 0.1 m. */
+export function isSamePosition(firstLocation, secondLocation) {
+  return formatCoordinatesText(firstLocation) === formatCoordinatesText(secondLocation)
+}
