@@ -61,3 +61,7 @@ export const selectUnreadableSiteIds = (state) => state.sites.unreadableIds
 export function selectSiteById(state, siteId) {
   return siteId ? selectSites(state).find((site) => site.id === siteId) : undefined
 }
+
+export function selectPhotoCount(state) {
+  return selectSites(state).reduce((count, site) => count + site.photos.length, 0)
+}

@@ -4,7 +4,8 @@
 export const MANIFEST_NAME = 'sunsill-backup.json'
 
 /** Without ZIP64, offsets have 32 bits and the entry count has 16. */
-export const MAX_BACKUP_BYTES = 4_000_000_000
+export const MAX_BACKUP_GIGABYTES = 4
+export const MAX_BACKUP_BYTES = MAX_BACKUP_GIGABYTES * 1e9
 export const MAX_ENTRY_COUNT = 0xffff
 
 /** Hermes computes the checksum of one chunk in about one frame. */
@@ -13,6 +14,10 @@ export const CHUNK_BYTES = 256 * 1024
 /** `code` is 'cancelled', 'tooLarge', 'notBackup', 'damaged' or 'newerFormat'. */
 export function createBackupError(code, message) {
   return Object.assign(new Error(message), { name: 'BackupError', code })
+}
+
+export function getBackupErrorCode(error) {
+  return error.name === 'BackupError' ? error.code : 'failed'
 }
 
 /**

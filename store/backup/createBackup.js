@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate'
 
 import { sumValues } from '../../utils/arrays'
-import { getLocalDate } from '../../utils/astronomy/localTime'
+import { MS_PER_MINUTE } from '../../utils/calendar'
 import { selectLastSiteNumber } from '../siteCounterSlice'
 import { selectSites } from '../sitesSlice'
 import { trackEvent } from '../statistics'
@@ -22,6 +22,11 @@ import { createZipWriter } from './zipWriter'
 const ENTRY_OVERHEAD_BYTES = 400
 /** Listing a file takes about as long as copying this many bytes. */
 const LISTING_COST_BYTES = 8 * 1024
+
+function getBackupFileName(date) {
+  const wallClockDate = new Date(date.getTime() - date.getTimezoneOffset() * MS_PER_MINUTE)
+  return `Sunsill-${wallClockDate.toISOString().slice(0, 10)}.zip`
+}
 
 function createDocumentEntry(name, value) {
   const bytes = strToU8(serializeDocument(value))
@@ -81,11 +86,11 @@ async function writeEntries(zipWriter, entries, files, advance) {
 
 /**
  * Writes all sites, locked ones included, to one file in the cache. Resolves to
- * { uri, siteCount, photoCount, sizeBytes }. A failure or an aborted `signal` leaves no file.
+ * { uri, sizeBytes }. A failure or an aborted `signal` leaves no file.
  * The file remains until the next backup or launch, because a share target can read it late.
  */
 export function createBackup({ signal, onProgress } = {}) {
-  return (dispatch, getState, { files, cacheFiles, clock, locale, enqueuePhotoTask }) =>
+  return (dispatch, getState, { files, cacheFiles, clock, enqueuePhotoTask }) =>
     enqueuePhotoTask(async () => {
       const entries = await listEntries(files, getState(), signal)
       const sizeBytes = sumValues(entries.map((entry) => entry.sizeBytes))
@@ -95,8 +100,7 @@ export function createBackup({ signal, onProgress } = {}) {
       }
 
       const now = clock.getNow()
-      const localDate = getLocalDate(now, locale.getLocale().timeZone)
-      const path = `${BACKUP_OUTPUT_DIRECTORY}/Sunsill-${localDate}.zip`
+      const path = `${BACKUP_OUTPUT_DIRECTORY}/${getBackupFileName(now)}`
       const advance = createProgressTracker(sizeBytes, { signal, onProgress })
       await cacheFiles.remove(BACKUP_OUTPUT_DIRECTORY)
       try {
@@ -109,8 +113,6 @@ export function createBackup({ signal, onProgress } = {}) {
       }
 
       dispatch(trackEvent('backup_created'))
-      const photoCount = entries.filter((entry) => entry.path).length
-      const siteCount = entries.length - photoCount - 1
-      return { uri: cacheFiles.getUri(path), siteCount, photoCount, sizeBytes }
+      return { uri: cacheFiles.getUri(path), sizeBytes }
     })
 }
