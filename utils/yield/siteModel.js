@@ -1,5 +1,6 @@
 import { createRange } from '../arrays'
 import { getMonthlyClimate } from '../climate/climateGrid'
+import { MAX_ROOF_FACE_COUNT } from '../input/limits'
 import { createEmptyObstruction, getCoveragePct } from '../shade/obstruction'
 import { memoizeRecent } from './memoizeRecent'
 import { computeMonthlyYield, computeYearlyYield } from './monthlyYield'
@@ -38,11 +39,19 @@ function createSiteModel(lat, lon, obstruction) {
   const getTypicalSky = createLazySky(({ ghi }) => ghi)
   const getClearSky = createLazySky(({ ghi, clearSkyGhi }) => Math.max(ghi, clearSkyGhi))
 
+  // A slider changes one roof face, and the yields of the others are reused.
+  const [getTypicalYield, getClearYield] = [getTypicalSky, getClearSky].map((getSky) =>
+    memoizeRecent(
+      (tiltDeg, azimuthDeg) => computeMonthlyYield(getSky(), { tiltDeg, azimuthDeg }),
+      MAX_ROOF_FACE_COUNT + 1,
+    ),
+  )
+
   /** kWh per kWp. A clear sky has less diffuse light, so its view takes each month's best case. */
-  function getMonthlyYield(orientation, isClearSky) {
-    const typicalKWh = computeMonthlyYield(getTypicalSky(), orientation)
+  function getMonthlyYield({ tiltDeg, azimuthDeg }, isClearSky) {
+    const typicalKWh = getTypicalYield(tiltDeg, azimuthDeg)
     if (!isClearSky) return typicalKWh
-    return computeMonthlyYield(getClearSky(), orientation).map((clearKWh, monthIndex) =>
+    return getClearYield(tiltDeg, azimuthDeg).map((clearKWh, monthIndex) =>
       Math.max(clearKWh, typicalKWh[monthIndex]),
     )
   }

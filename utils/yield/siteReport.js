@@ -1,6 +1,6 @@
+import { getAzimuthDifference } from '../angles'
 import { sumValues } from '../arrays'
 import { DAYS_PER_MONTH } from '../calendar'
-import { getAzimuthDifference } from '../angles'
 import { getEquatorAzimuth } from './optimum'
 import { getSiteModel, getUnshadedModel } from './siteModel'
 import { getLikelyRange, getValuePerKWh, roundEstimate } from './value'
@@ -65,11 +65,13 @@ export function computeSiteReport(site) {
     const openKWh = sumValues(monthlyOpenKWh)
     const solarAccessPct = getRetainedPct(shadedKWh, openKWh)
     const tofPct = getRetainedPct(openKWh, kWp * unshadedModel.getOptimum().yieldKWh)
+    const optimumGapPct = 100 - getRetainedPct(shadedKWh, kWp * optimum.yieldKWh)
     return {
       solarAccessPct,
       tofPct,
       tsrfPct: (solarAccessPct * tofPct) / 100,
-      optimumGapPct: 100 - getRetainedPct(shadedKWh, kWp * optimum.yieldKWh),
+      optimumGapPct,
+      isAtOptimum: Math.round(optimumGapPct) === 0,
     }
   }
 
@@ -94,6 +96,9 @@ export function computeSiteReport(site) {
     yearlyValue: roundEstimate(yearlyKWh * getValuePerKWh(site)),
     likelyRangeKWh: getLikelyRange(yearlyKWh),
     shadeLossPct: 100 - getRetainedPct(sumValues(monthlyKWh), sumValues(monthlyUnshadedKWh)),
+    monthlyShadeLossPct: monthlyKWh.map(
+      (monthKWh, monthIndex) => 100 - getRetainedPct(monthKWh, monthlyUnshadedKWh[monthIndex]),
+    ),
     totalKWp,
     faces: roofFaces.map((face, faceIndex) => ({
       yearlyKWh: roundEstimate(sumValues(displayedFaces[faceIndex])),
@@ -106,6 +111,7 @@ export function computeSiteReport(site) {
     ),
     sunHoursPerDay,
     sunHoursPerMonth: sunHoursPerDay.map((hours, monthIndex) => hours * DAYS_PER_MONTH[monthIndex]),
+    monthlyIsPolarNight: model.getSunHours().map((month) => month.isPolarNight),
     ...model.getCoverage(),
   }
 }

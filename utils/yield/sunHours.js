@@ -17,7 +17,12 @@ function computeMonth(tracks, obstruction, isLeafless) {
         getSunTransmittance(obstruction, azimuthsDeg[index], elevationsDeg[index], isLeafless)
     }
   }
-  return { hoursPerDay: (sumValues(sunShares) * STEP_MINUTES) / 60, daylightShares, sunShares }
+  return {
+    hoursPerDay: (sumValues(sunShares) * STEP_MINUTES) / 60,
+    isPolarNight: sumValues(daylightShares) === 0,
+    daylightShares,
+    sunShares,
+  }
 }
 
 /**
