@@ -2,7 +2,6 @@ export default {
   tabs: { label: 'Report sections', yield: 'Yield', sunHours: 'Sun hours', sky: 'Sky' },
   export: 'Export report',
   editSite: 'Edit name and location',
-  location: 'Location',
 
   upTo: 'Up to',
   perYear: 'a year',
