@@ -1,6 +1,7 @@
 // Builds the modelled grid: published annual totals, split into months by the clear-sky curve.
 
 import path from 'node:path'
+import { createRange } from '../../utils/arrays'
 import { COLUMN_COUNT, MONTH_COUNT } from '../../utils/climate/gridFormat'
 import { computeClearSkyGhi, sampleDaylight } from './clearSky'
 import {
@@ -54,8 +55,10 @@ function computeLayers({ annualGhi, linkeTurbidity, altitudeM }) {
   const clearSkyGhi = createLayer()
   let monthlySamples
   for (let cellIndex = 0; cellIndex < CELL_COUNT; cellIndex++) {
-    if (cellIndex % COLUMN_COUNT === 0)
-      monthlySamples = sampleDaylight(getCellCentre(cellIndex).lat)
+    if (cellIndex % COLUMN_COUNT === 0) {
+      const { lat } = getCellCentre(cellIndex)
+      monthlySamples = createRange(MONTH_COUNT).map((monthIndex) => sampleDaylight(lat, monthIndex))
+    }
     const offset = cellIndex * MONTH_COUNT
     const monthlyClearSky = monthlySamples.map((samples, monthIndex) =>
       computeClearSkyGhi(samples, {

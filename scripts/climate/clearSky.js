@@ -29,14 +29,17 @@ function sampleDay(lat, dayStartMs) {
     }))
 }
 
-/** For each month, daylight samples whose `extraterrestrialKWh` sum to the mean day's, per m². */
-export function sampleDaylight(lat) {
-  return DAYS_PER_MONTH.map((dayCount, monthIndex) =>
-    createRange(SAMPLE_DAYS_PER_MONTH).flatMap((sampleIndex) => {
-      const day = 1 + Math.floor(((sampleIndex + 0.5) * dayCount) / SAMPLE_DAYS_PER_MONTH)
-      return sampleDay(lat, Date.UTC(SAMPLE_YEAR, monthIndex, day))
-    }),
-  )
+/** Daylight samples whose `extraterrestrialKWh` sum to that of the month's mean day, per m². */
+export function sampleDaylight(lat, monthIndex) {
+  return createRange(SAMPLE_DAYS_PER_MONTH).flatMap((sampleIndex) => {
+    const day =
+      1 + Math.floor(((sampleIndex + 0.5) * DAYS_PER_MONTH[monthIndex]) / SAMPLE_DAYS_PER_MONTH)
+    return sampleDay(lat, Date.UTC(SAMPLE_YEAR, monthIndex, day))
+  })
+}
+
+export function isPolarNight(lat, monthIndex) {
+  return sampleDaylight(lat, monthIndex).length === 0
 }
 
 /**
