@@ -1,0 +1,14 @@
+import { Asset, requestPermissionsAsync } from 'expo-media-library'
+
+const IS_WRITE_ONLY = true
+
+export function createGalleryService() {
+  return {
+    async saveImage(uri) {
+      const { granted } = await requestPermissionsAsync(IS_WRITE_ONLY, [])
+      if (!granted) return 'denied'
+      await Asset.create(uri)
+      return 'saved'
+    },
+  }
+}
