@@ -51,7 +51,7 @@ export function createFakeSharing(disk) {
   const sharedFiles = []
   function shareFile(uri, type) {
     const bytes = disk.readFile(uri)
-    const text = type === 'csv' || type === 'text' ? strFromU8(bytes) : undefined
+    const text = ['csv', 'text', 'data'].includes(type) ? strFromU8(bytes) : undefined
     sharedFiles.push({ uri, type, name: uri.split('/').pop(), bytes, text })
   }
   return createFallibleService('shareFile', shareFile, { sharedFiles })

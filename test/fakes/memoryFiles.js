@@ -70,6 +70,9 @@ export function createMemoryFiles({ disk = createMemoryDisk(), rootUri = DOCUMEN
           offset += chunk.length
           return chunk
         },
+        seek(offsetBytes) {
+          offset = offsetBytes
+        },
         close() {},
       }
     },

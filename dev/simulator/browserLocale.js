@@ -1,0 +1,21 @@
+const REGION_CURRENCIES = { US: '$', AU: '$', GB: '£', CH: 'CHF', PL: 'zł', RO: 'lei', HU: 'Ft' }
+
+/** The device locale, from the browser's language and time zone. */
+export function getBrowserLocale() {
+  const locale = new Intl.Locale(navigator.language).maximize()
+  const numberParts = new Intl.NumberFormat(locale).formatToParts(1234567.8)
+  const findSeparator = (type) => numberParts.find((part) => part.type === type).value
+  const { timeZone, hour12 } = new Intl.DateTimeFormat(locale, {
+    hour: 'numeric',
+  }).resolvedOptions()
+  return {
+    languageCodes: [locale.language],
+    regionCode: locale.region,
+    decimalSeparator: findSeparator('decimal'),
+    groupSeparator: findSeparator('group'),
+    currencySymbol: REGION_CURRENCIES[locale.region] ?? '€',
+    timeZone,
+    uses24HourClock: !hour12,
+    firstWeekday: locale.region === 'US' ? 0 : 1,
+  }
+}

@@ -1,0 +1,2 @@
+// The Tailwind CLI reads the configuration of the working directory.
+module.exports = require('../tailwind.config')

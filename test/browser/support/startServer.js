@@ -1,0 +1,5 @@
+import { startWebServer } from './webServer'
+
+export default async function startServer() {
+  globalThis.stopWebServer = await startWebServer()
+}
