@@ -1,6 +1,6 @@
 // These tests hold for the modelled and for the imported grid.
 
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { sumValues } from '../../../utils/arrays'
 import { getClimateProvenance, getMonthlyClimate } from '../../../utils/climate/climateGrid'
 import { LAYER_CODECS } from '../../../utils/climate/gridFormat'
