@@ -6,10 +6,7 @@ import { clamp, getAzimuthDifference, normalizeAzimuth, toDegrees, toRadians } f
 import { getMatrixPose } from './rotation'
 
 export const MAX_NUDGE_DEG = 10
-export const MAX_PITCH_CORRECTION_DEG = 10
-
-// Towards the zenith, an aiming error of 1° moves the heading by 1° / cos(elevation).
-const MAX_ALIGNMENT_ELEVATION_DEG = 80
+const MAX_PITCH_CORRECTION_DEG = 10
 const MAX_ALIGNMENT_ROLL_DEG = 45
 
 /** Rz(-heading) · matrix · Rx(pitch). */
@@ -28,11 +25,6 @@ export function applyCorrection(matrix, { headingDeg, pitchDeg }) {
     ...north.map((value, column) => value * cosHeading - east[column] * sinHeading),
     ...up,
   ]
-}
-
-/** Whether a sun or moon at this direction can serve as a reference. */
-export function isAlignmentTarget({ elevationDeg }) {
-  return elevationDeg > 0 && elevationDeg <= MAX_ALIGNMENT_ELEVATION_DEG
 }
 
 /**

@@ -6,8 +6,7 @@ const LEVEL_STATUSES = [
   { name: 'good', accuracyDeg: 20, needsCalibration: false },
 ]
 const UNCHECKED_STATUS = { name: 'unchecked', accuracyDeg: null, needsCalibration: false }
-
-export const ALIGNED_STATUS = { name: 'aligned', accuracyDeg: 2, needsCalibration: false }
+const ALIGNED_STATUS = { name: 'aligned', accuracyDeg: 2, needsCalibration: false }
 
 // Ratios of the model's field strength. The two thresholds keep the warning from flickering.
 const INTERFERENCE_ONSET_RATIO = 0.25
@@ -23,4 +22,9 @@ export function getCompassStatus(level, isAligned) {
 export function detectInterference(measuredMicrotesla, expectedMicrotesla, hadInterference) {
   const deviationRatio = Math.abs(measuredMicrotesla / expectedMicrotesla - 1)
   return deviationRatio > (hadInterference ? INTERFERENCE_RELEASE_RATIO : INTERFERENCE_ONSET_RATIO)
+}
+
+/** Whether a stored `headingAccuracyDeg` comes from an alignment. */
+export function isAlignedAccuracy(accuracyDeg) {
+  return accuracyDeg === ALIGNED_STATUS.accuracyDeg
 }

@@ -1,12 +1,10 @@
-import { getAzimuthDifference } from '../angles'
-
 /**
- * The camera pose in the axes of a stored photo. iOS stores a photo as the portrait interface shows
- * it. Android follows the physical device, in quarter turns, which leaves only the residual roll.
+ * The camera pose in the axes of a stored photo. The camera turns a picture by quarter turns to
+ * follow the physical device, although the app is locked to portrait, so only the residual roll
+ * remains. The picture's shape tells whether it did.
  */
-export function getPhotoPose(pose, { width, height }, platform) {
-  let imageTurnDeg = 0
-  if (width > height) imageTurnDeg = pose.rollDeg < 0 ? -90 : 90
-  else if (platform === 'android' && Math.abs(pose.rollDeg) > 90) imageTurnDeg = 180
-  return { ...pose, rollDeg: getAzimuthDifference(pose.rollDeg, imageTurnDeg) }
+export function getPhotoPose(pose, { width, height }) {
+  const isTurned = width > height || Math.abs(pose.rollDeg) > 90
+  const imageTurnDeg = isTurned ? Math.sign(pose.rollDeg) * (width > height ? 90 : 180) : 0
+  return { ...pose, rollDeg: pose.rollDeg - imageTurnDeg }
 }

@@ -1,0 +1,89 @@
+import { View } from 'react-native'
+import { useAutomaticMapping } from '../../hooks/scan/useAutomaticMapping'
+import { useOverlayView } from '../../hooks/scan/useOverlayView'
+import { useReticleTracing } from '../../hooks/scan/useReticleTracing'
+import { useScanGuidance } from '../../hooks/scan/useScanGuidance'
+import { useScanTime } from '../../hooks/scan/useScanTime'
+import { useSkyScene } from '../../hooks/scan/useSkyScene'
+import AlignControls from './AlignControls'
+import CompassBadge from './CompassBadge'
+import CompassControls from './CompassControls'
+import EditSurface from './EditSurface'
+import MapControls from './MapControls'
+import SkyMarkers from './overlay/SkyMarkers'
+import SkyOverlay from './overlay/SkyOverlay'
+import ScanNotices from './ScanNotices'
+import ScanPanel from './ScanPanel'
+import ScanToolbar from './ScanToolbar'
+import ScanTopBar from './ScanTopBar'
+import TimeControls from './TimeControls'
+
+/** Everything above the camera picture, once the location is known. */
+export default function CameraScan({ session, onOpenMenu }) {
+  const { location, tracker, preview, compass, mode, shade, isCameraRunning } = session
+  const time = useScanTime(location.timeZone)
+  const scene = useSkyScene({ location, time, isMoonVisible: session.skyOptions.isMoonVisible })
+  const overlay = useOverlayView({ tracker, focalLength35Mm: preview.focalLength35Mm })
+  const { view, bounds } = overlay
+
+  const isAutomatic = mode.activeTool === 'automatic'
+  const rejection = useAutomaticMapping({ session, isEnabled: isAutomatic && preview.isReady })
+  const guidance = useScanGuidance({ session, isFollowing: isAutomatic })
+  const isTracing = mode.isTracing && isCameraRunning
+  useReticleTracing({ tracker, shade, layer: mode.layer, isEnabled: isTracing })
+
+  const hasToolbar = mode.panel === 'time' || mode.panel === 'map'
+
+  function handleAlign() {
+    time.returnToNow()
+    mode.openPanel('align')
+  }
+
+  return (
+    <View
+      className="flex-1 justify-between"
+      style={{ pointerEvents: 'box-none' }}
+      onLayout={overlay.handleScreenLayout}
+    >
+      <SkyOverlay
+        view={view}
+        arcs={scene.arcs}
+        obstruction={shade.obstruction}
+        timeZone={location.timeZone}
+        isMapping={mode.panel === 'map'}
+      >
+        <SkyMarkers
+          view={view}
+          bounds={bounds}
+          bodies={scene.bodies}
+          mode={mode}
+          guidanceTarget={guidance.target}
+        />
+      </SkyOverlay>
+      {mode.activeTool === 'edit' && (
+        <EditSurface tracker={tracker} viewport={view.viewport} layer={mode.layer} shade={shade} />
+      )}
+      <View style={{ pointerEvents: 'box-none' }} onLayout={overlay.handleTopLayout}>
+        <ScanTopBar onClose={session.exit.close} onOpenMenu={onOpenMenu}>
+          <CompassBadge
+            tracker={tracker}
+            compass={compass}
+            onPress={() => mode.openPanel('compass')}
+          />
+        </ScanTopBar>
+        <ScanNotices message={session.message} compass={compass} hasCompassWarnings={hasToolbar} />
+      </View>
+      <ScanPanel onLayout={overlay.handlePanelLayout}>
+        {mode.panel === 'time' && (
+          <TimeControls location={location} time={time} bodies={scene.bodies} />
+        )}
+        {mode.panel === 'map' && (
+          <MapControls mode={mode} shade={shade} guidance={guidance} rejection={rejection} />
+        )}
+        {mode.panel === 'compass' && <CompassControls session={session} onAlign={handleAlign} />}
+        {mode.panel === 'align' && <AlignControls session={session} now={time.now} />}
+        {hasToolbar && <ScanToolbar session={session} onAlign={handleAlign} />}
+      </ScanPanel>
+    </View>
+  )
+}

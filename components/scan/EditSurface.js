@@ -1,0 +1,32 @@
+import { useRef } from 'react'
+import { View } from 'react-native'
+import { unprojectPoint } from '../../utils/orientation/projection'
+import { getVectorDirection } from '../../utils/orientation/rotation'
+
+/** Draws into `layer` wherever a finger moves over the camera picture. */
+export default function EditSurface({ tracker, viewport, layer, shade }) {
+  const lastDirectionRef = useRef(null)
+
+  function handleMove({ nativeEvent: { locationX, locationY } }) {
+    const matrix = tracker.getMatrix()
+    if (!matrix) return
+    const direction = getVectorDirection(unprojectPoint(matrix, viewport, locationX, locationY))
+    if (!lastDirectionRef.current) shade.beginStroke()
+    shade.drawStroke(layer, [lastDirectionRef.current ?? direction, direction])
+    lastDirectionRef.current = direction
+  }
+
+  function handleGrant() {
+    lastDirectionRef.current = null
+  }
+
+  return (
+    <View
+      testID="edit-surface"
+      className="absolute inset-0"
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={handleGrant}
+      onResponderMove={handleMove}
+    />
+  )
+}

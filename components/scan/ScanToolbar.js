@@ -1,0 +1,53 @@
+import { View } from 'react-native'
+import { useTranslation } from '../../hooks/useTranslation'
+import { MAX_PHOTO_COUNT } from '../../utils/input/limits'
+import Button from '../Button'
+import ShutterButton from './ShutterButton'
+import ToolButton from './ToolButton'
+
+/** The bottom row over the camera. In the trace tool, the shutter starts and pauses the line. */
+export default function ScanToolbar({ session: { mode, skyOptions, photos, exit }, onAlign }) {
+  const translate = useTranslation()
+  return (
+    <View className="flex-row items-center justify-between gap-0.5">
+      <ToolButton
+        icon="analytics"
+        label={translate('scan.toolbar.mapShade')}
+        isOn={mode.panel === 'map'}
+        onPress={mode.toggleMapping}
+      />
+      <ToolButton
+        icon="moon"
+        label={translate('scan.toolbar.moon')}
+        isOn={skyOptions.isMoonVisible}
+        onPress={skyOptions.toggleMoon}
+      />
+      {mode.activeTool === 'trace' ? (
+        <ShutterButton
+          icon={mode.isTracing ? 'pause' : 'pencil'}
+          label={translate(mode.isTracing ? 'scan.map.pauseTracing' : 'scan.map.startTracing')}
+          onPress={() => mode.setIsTracing(!mode.isTracing)}
+        />
+      ) : (
+        <ShutterButton
+          label={translate('scan.toolbar.shutter', {
+            photoCount: photos.count,
+            maxCount: MAX_PHOTO_COUNT,
+          })}
+          count={photos.count}
+          isBusy={photos.isCapturing}
+          isDimmed={photos.count >= MAX_PHOTO_COUNT}
+          onPress={photos.capture}
+        />
+      )}
+      <ToolButton icon="locate" label={translate('scan.toolbar.align')} onPress={onAlign} />
+      <Button
+        isCompact
+        label={translate('general.done')}
+        disabled={photos.isCapturing}
+        containerStyle={{ flexShrink: 1 }}
+        onPress={exit.finish}
+      />
+    </View>
+  )
+}

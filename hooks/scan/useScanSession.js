@@ -1,0 +1,95 @@
+import { useState } from 'react'
+import { useCompassStatus } from '../useCompassStatus'
+import { useIsScreenActive } from '../useIsScreenActive'
+import { useKeepAwake } from '../useKeepAwake'
+import { useTruePose } from '../useTruePose'
+import { useCalibration } from './useCalibration'
+import { useCameraAccess } from './useCameraAccess'
+import { useCameraPreview } from './useCameraPreview'
+import { useScanDraft } from './useScanDraft'
+import { useScanExit } from './useScanExit'
+import { useScanMessage } from './useScanMessage'
+import { useScanMode } from './useScanMode'
+import { useScanOrigin } from './useScanOrigin'
+import { useScanPhotos } from './useScanPhotos'
+import { useShadeMapping } from './useShadeMapping'
+import { useSkyOptions } from './useSkyOptions'
+
+function getFallbackReason(cameraStatus, hasMotionSensor) {
+  if (cameraStatus === 'granted') return hasMotionSensor ? null : 'noMotion'
+  return cameraStatus === 'checking' ? null : cameraStatus
+}
+
+/**
+ * Wires the hooks of one scan together. `location` is null until there is a fix or typed
+ * coordinates. `fallbackReason` (denied, blocked, failed or noMotion) replaces the camera view.
+ */
+export function useScanSession({ siteId, shouldResumeDraft, initialTool }) {
+  const origin = useScanOrigin({ siteId, shouldResumeDraft })
+  const { site, resumedDraft } = origin
+  const [location, setLocation] = useState(origin.location)
+  const isActive = useIsScreenActive()
+  const cameraAccess = useCameraAccess(isActive)
+  const preview = useCameraPreview()
+  const message = useScanMessage()
+  const mode = useScanMode(initialTool)
+  const skyOptions = useSkyOptions()
+  const shade = useShadeMapping({
+    siteObstruction: site?.obstruction,
+    resumedObstruction: resumedDraft?.obstruction,
+  })
+  const calibration = useCalibration(resumedDraft)
+
+  const hasCamera = cameraAccess.status === 'granted'
+  const { headingOffsetDeg, isAligned } = calibration
+  const { tracker, magneticField, hasMotionSensor } = useTruePose({
+    location,
+    isActive: isActive && hasCamera,
+    headingOffsetDeg,
+  })
+  const isCameraRunning = isActive && hasCamera && hasMotionSensor
+  const compass = useCompassStatus({ magneticField, isActive: isCameraRunning, isAligned })
+  useKeepAwake(isCameraRunning)
+
+  const draft = useScanDraft({
+    origin,
+    location,
+    shade,
+    headingAccuracyDeg: compass.accuracyDeg,
+    headingOffsetDeg,
+  })
+  const photos = useScanPhotos({ site, draft, tracker, preview, message })
+  const exit = useScanExit({
+    draft,
+    hasContent: shade.hasMeasurements || photos.hasNewPhotos,
+    wasOpenedFromSite: Boolean(siteId),
+  })
+
+  /** Changes the compass correction, and keeps what is already measured on the same scenery. */
+  function correctCompass(change, source) {
+    calibration.applyChange(change, source)
+    shade.correct(change)
+    photos.correct(change)
+  }
+
+  return {
+    location,
+    setLocation,
+    isLoading: cameraAccess.status === 'checking',
+    isCameraRunning,
+    hasOtherDraft: draft.hasOtherDraft,
+    fallbackReason: getFallbackReason(cameraAccess.status, hasMotionSensor),
+    cameraAccess,
+    preview,
+    tracker,
+    compass,
+    calibration,
+    correctCompass,
+    mode,
+    skyOptions,
+    shade,
+    photos,
+    message,
+    exit,
+  }
+}
