@@ -1,1 +1,109 @@
-export default {}
+export default {
+  title: 'Export',
+  format: 'Format',
+  formats: { pdf: 'PDF', png: 'Image' },
+  paper: { a4: 'Two pages, A4', letter: 'Two pages, US Letter' },
+  imageHint: 'One PNG picture with the whole report',
+  preview: 'Preview of the report for %{name}',
+  coordinates: 'Show exact coordinates',
+  addressHint: 'The address is still shown.',
+  company: 'Company details',
+  companyHint: 'Put your name and contact details at the top.',
+  share: { pdf: 'Share PDF', png: 'Share image' },
+  saveImage: 'Save to gallery',
+  working: { pdf: 'Making the PDF…', png: 'Making the image…' },
+  saved: 'Saved to your gallery',
+  denied: {
+    title: 'Sunsill may not add to your gallery',
+    body: 'Allow it to add photos in the phone settings, or share the image instead.',
+  },
+  failed: 'The export did not work',
+  errors: {
+    photos:
+      'One of the photos could not be read. Try again, or delete the photo that does not open.',
+    print: 'The phone could not make the PDF. Close other apps and try again, or export an image.',
+    capture: 'The phone could not make the image. Close other apps and try again.',
+    storage: 'The file could not be stored. Free up some space on the phone and try again.',
+    share: 'The share sheet did not open.',
+    gallery: 'The gallery did not take the image. Free up some space, or share it instead.',
+    unknown: 'Something went wrong. Your site is unchanged.',
+  },
+  csv: {
+    site: 'Site',
+    month: 'Month',
+    yield: 'Yield (kWh)',
+    unshadedYield: 'Yield without shade (kWh)',
+    value: 'Value (%{currency})',
+    solarAccess: 'Solar access (%)',
+    sunHoursPerDay: 'Sun hours a day',
+    sunHoursPerMonth: 'Sun hours a month',
+    weather: 'Weather',
+    unscannedSunPath: 'Sun’s path not scanned (%)',
+  },
+  document: {
+    title: 'Solar report',
+    customer: 'Customer',
+    address: 'Address',
+    position: 'Position',
+    typicalWeather: 'Typical weather',
+    clearSky: 'Clear sky',
+    typicalRange: 'Likely %{low} to %{high} in typical weather',
+    clearSkyRange: 'Best case, with no clouds all year: %{low} to %{high}',
+    upTo: 'up to %{value}',
+    yearlyValue: 'Value a year',
+    systemSize: 'System size',
+    lostToShade: 'Lost to shade',
+    unscannedTitle: 'Shade not mapped',
+    unscannedBody: 'The figures assume an open sky. Trees and buildings can only lower them.',
+    partlyMappedTitle: 'Shade partly mapped',
+    partlyMappedBody: '%{coverage} of the skyline is mapped. The rest counts as open sky.',
+    upperBoundBody:
+      '%{unscanned} of the sun’s yearly path is not scanned and counts as open sky, so the real yield can be lower.',
+    monthlyTitle: 'Month by month',
+    yield: 'Yield',
+    year: 'Year',
+    rows: {
+      yield: 'Yield, kWh',
+      shadeLoss: 'Lost to shade, kWh',
+      solarAccess: 'Solar access',
+      sunHours: 'Sun hours a day',
+    },
+    roofTitle: 'Roof and panels',
+    roofFace: 'Roof face %{number}',
+    total: 'Total',
+    atOptimum: 'The panels match the best angle for this spot: tilt %{tilt}, facing %{facing}.',
+    belowOptimum:
+      'The panels yield %{gap} less than at the best angle for this spot: tilt %{tilt}, facing %{facing}.',
+    metrics: {
+      solarAccess: {
+        name: 'Solar access',
+        meaning: 'Solar access: the share of the sunlight on the panels that is left after shade.',
+      },
+      tof: {
+        name: 'TOF',
+        meaning:
+          'TOF (tilt and orientation factor): sunlight at this angle against the best angle, both without shade.',
+      },
+      tsrf: {
+        name: 'TSRF',
+        meaning:
+          'TSRF (total solar resource fraction): solar access × TOF, shade and angle together.',
+      },
+    },
+    assumptionsTitle: 'Assumptions',
+    lossAssumption:
+      'After heat, wiring and inverter losses, the system delivers %{ratio} of its rated output.',
+    priceAssumption: 'Each kWh is valued at %{price}.',
+    selfUseAssumption:
+      '%{selfUse} of the energy is used on site at %{price} per kWh; the rest earns %{exportPrice}.',
+    rangeAssumption:
+      'Yearly figures are rounded estimates, likely within ±%{range}, and not a guarantee.',
+    skyTitle: 'Sky diagram',
+    skyExplanation:
+      'The whole sky from this spot: the centre is straight up and the rim is the horizon. Grey is trees, buildings and terrain, and the lines are the sun’s paths. %{coverage} of the skyline is mapped.',
+    notesTitle: 'Notes',
+    photosTitle: 'Photos, numbered as in the diagram',
+    footer: '%{name} · Made with Sunsill',
+    page: 'Page %{number} of %{total}',
+  },
+}

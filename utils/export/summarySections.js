@@ -1,0 +1,124 @@
+// The top of page 1: who the report is from and for, the headline figures and their caveats.
+
+import { printColors } from '../../components/theme'
+import { createColumn, createRow, createText, limitLineBreaks } from './documentNodes'
+
+const APP_NAME = 'Sunsill'
+const LONG_NAME_LENGTH = 28
+const LONG_FIGURE_LENGTH = 10
+
+export function createLetterhead({ settings, localDate, translate, formatter }) {
+  const companyName = limitLineBreaks(settings.companyName, 1)
+  const contact = limitLineBreaks(settings.companyContact, 2)
+  const alignRight = { textAlign: 'right' }
+  return createColumn({ gap: 8 }, [
+    createRow({ gap: 20 }, [
+      createColumn({ flex: 3 }, [
+        createText('heading', companyName || APP_NAME),
+        contact && createText('caption', contact),
+      ]),
+      createColumn({ flex: 1 }, [
+        createText('heading', translate('export.document.title'), alignRight),
+        createText('caption', formatter.formatDate(localDate), alignRight),
+      ]),
+    ]),
+    createColumn({ height: 3, backgroundColor: printColors.accent }, []),
+  ])
+}
+
+export function createSiteHeading({ site, shouldIncludeCoordinates, translate, formatter }) {
+  const position = [
+    formatter.formatCoordinates(site),
+    site.elevationM !== null && formatter.formatMeters(site.elevationM),
+  ]
+  const details = [
+    { name: 'customer', value: limitLineBreaks(site.customer, 1), flex: 1 },
+    { name: 'address', value: limitLineBreaks(site.address, 3), flex: 1.5 },
+    {
+      name: 'position',
+      value: shouldIncludeCoordinates && position.filter(Boolean).join(' · '),
+      flex: 1,
+    },
+  ].filter(({ value }) => value)
+  const name = limitLineBreaks(site.name, 1)
+  return createColumn({ gap: 4 }, [
+    createText('title', name, name.length > LONG_NAME_LENGTH && { fontSize: 19 }),
+    details.length > 0 &&
+      createRow(
+        { gap: 16 },
+        details.map(({ name: detailName, value, flex }) =>
+          createColumn({ flex }, [
+            createText('caption', translate(`export.document.${detailName}`)),
+            createText('body', value),
+          ]),
+        ),
+      ),
+  ])
+}
+
+export function createSummary({ site, report, translate, formatter }) {
+  const [low, high] = report.likelyRangeKWh.map(formatter.formatEstimate)
+  const formatBound = (value) =>
+    report.isUpperBound ? translate('export.document.upTo', { value }) : value
+  const createFigure = (labelName, value, color = printColors.primary) =>
+    createColumn({ flex: 1, gap: 2 }, [
+      createText('caption', translate(`export.document.${labelName}`)),
+      createText('figure', value, {
+        color,
+        ...(value.length > LONG_FIGURE_LENGTH && { fontSize: 14 }),
+      }),
+    ])
+  const yearlyText = formatBound(formatter.formatEstimate(report.yearlyKWh))
+  return createRow(
+    {
+      padding: 16,
+      gap: 14,
+      borderRadius: 12,
+      alignItems: 'center',
+      backgroundColor: printColors.card,
+    },
+    [
+      createColumn({ flex: 2.5 }, [
+        createRow({ columnGap: 6, alignItems: 'baseline', flexWrap: 'wrap' }, [
+          createText('hero', yearlyText, report.isUpperBound && { fontSize: 28, lineHeight: 38 }),
+          createText('body', translate('general.kWhPerYear'), { color: printColors.secondary }),
+        ]),
+        createText(
+          'caption',
+          translate(`export.document.${site.clearSky ? 'clearSkyRange' : 'typicalRange'}`, {
+            low,
+            high,
+          }),
+        ),
+      ]),
+      createFigure(
+        'yearlyValue',
+        formatBound(formatter.formatMoneyEstimate(report.yearlyValue)),
+        printColors.good,
+      ),
+      createFigure('systemSize', formatter.formatKWp(report.totalKWp)),
+      createFigure(
+        'lostToShade',
+        report.isUnscanned ? '–' : formatter.formatPercent(report.shadeLossPct),
+      ),
+    ],
+  )
+}
+
+/** Null when the skyline is mapped well enough to need no caveat. */
+export function createCoverageNotice({ report, translate, formatter }) {
+  const { isUnscanned, isPartlyMapped, isUpperBound } = report
+  if (!isUnscanned && !isPartlyMapped && !isUpperBound) return null
+  const values = {
+    coverage: formatter.formatPercent(report.coveragePct),
+    unscanned: formatter.formatPercent(report.unscannedSunPathPct),
+  }
+  const [titleName, bodyName] = isUnscanned
+    ? ['unscannedTitle', 'unscannedBody']
+    : ['partlyMappedTitle', isUpperBound ? 'upperBoundBody' : 'partlyMappedBody']
+  const style = { color: printColors.warning }
+  return createColumn({ padding: 9, borderRadius: 8, backgroundColor: printColors.warningTint }, [
+    createText('strong', translate(`export.document.${titleName}`), style),
+    createText('caption', translate(`export.document.${bodyName}`, values), style),
+  ])
+}
