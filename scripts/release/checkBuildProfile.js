@@ -4,12 +4,11 @@ import { getClimateProvenance } from '../../utils/climate/climateGrid'
 import { PLATFORMS, reportProblems, ROOT_DIRECTORY } from './expoProject'
 import { listProductionProblems } from './productionRequirements'
 
-const { EAS_BUILD_PROFILE, EAS_BUILD_PLATFORM } = process.env
-
-if (EAS_BUILD_PROFILE === 'production') {
+if (process.env.EAS_BUILD_PROFILE === 'production') {
+  const platform = process.env.EAS_BUILD_PLATFORM
   const problems = listProductionProblems({
     projectDirectory: ROOT_DIRECTORY,
-    platforms: EAS_BUILD_PLATFORM ? [EAS_BUILD_PLATFORM] : PLATFORMS,
+    platforms: platform ? [platform] : PLATFORMS,
     climateKind: getClimateProvenance().kind,
   })
   reportProblems('Production profile', problems)
