@@ -1,10 +1,10 @@
 import { I18n, useMakePlural as createPluralizer } from 'i18n-js'
-import * as pluralRules from 'make-plural/cardinals'
 import { LANGUAGES } from './languages'
 
-/** Returns `translate(key, values)` for one language. Plural rules are CLDR's, bundled. */
+/** Returns `translate(key, values)` for one language. */
 export function createTranslate(language) {
-  const i18n = new I18n({ [language]: LANGUAGES[language].loadText() }, { locale: language })
-  i18n.pluralization.register(language, createPluralizer({ pluralizer: pluralRules[language] }))
+  const { loadText, pluralRule } = LANGUAGES[language]
+  const i18n = new I18n({ [language]: loadText() }, { locale: language })
+  i18n.pluralization.register(language, createPluralizer({ pluralizer: pluralRule }))
   return (key, values) => i18n.t(key, values)
 }

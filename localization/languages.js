@@ -1,6 +1,8 @@
+import { en } from 'make-plural'
+
 /** Each language's own name, and a loader, so that only the language in use is evaluated. */
 export const LANGUAGES = {
-  en: { name: 'English', loadText: () => require('./en/common').default },
+  en: { name: 'English', pluralRule: en, loadText: () => require('./en/common').default },
 }
 
 export const FALLBACK_LANGUAGE = 'en'

@@ -1,1 +1,18 @@
-export default {}
+export default {
+  title: 'Sensor check',
+  note: 'Hold the phone upright, as for a scan. These readings help when the paths do not line up with the sky.',
+  heading: 'Heading from true north',
+  roll: 'Sideways tilt',
+  declination: 'Magnetic declination',
+  compassAccuracy: 'Compass accuracy',
+  sensorRate: 'Sensor rate',
+  focalLength: 'Lens (35 mm equivalent)',
+  fieldOfView: 'Field of view on this screen',
+  captureTime: 'Capture time',
+  pitchCorrection: 'Height correction from Align',
+  resetPitchCorrection: 'Reset the height correction',
+  timeCapture: 'Time a capture',
+  unavailable: 'Not available',
+  noLocation: 'Without a location, the heading is from magnetic north.',
+  noCamera: 'The camera is not available, so its readings are missing.',
+}

@@ -1,1 +1,46 @@
-export default {}
+export default {
+  loading: 'Loading your sites',
+  newScan: 'New scan',
+  empty: {
+    title: 'No sites yet — start a scan',
+    body: 'Stand where the panel or plant will be, point the camera at the sky and turn once.',
+  },
+  yield: '%{energy} kWh a year',
+  yieldUpperBound: 'up to %{energy} kWh a year',
+  locked: 'Locked',
+  moreActions: 'Rename, duplicate or delete',
+  name: 'Site name',
+  rename: 'Rename',
+  duplicate: 'Duplicate',
+  copyName: 'Copy of %{name}',
+  duplicateFailed: 'The site could not be copied. The phone may be out of space.',
+  deletePrompt: {
+    title: 'Delete “%{name}”?',
+    body: 'Its scan, photos and report are removed from this phone. This cannot be undone.',
+  },
+  search: {
+    label: 'Search sites',
+    placeholder: 'Search sites',
+    noMatchTitle: 'No site matches',
+    noMatchBody: 'Try part of a site’s name, customer, address or notes.',
+  },
+  lockWarning: {
+    title: 'An older site will lock',
+    body: 'The free version keeps your %{siteCount} most recent sites open. One more locks “%{name}”. It stays on this phone, and opens again with Pro or when you delete a newer site.',
+    scan: 'Scan anyway',
+    duplicate: 'Duplicate anyway',
+  },
+  draft: {
+    title: 'You have an unfinished scan',
+    body: 'Everything you mapped is still here.',
+    resume: 'Continue scan',
+    replaceBody: 'Starting a new scan discards the skyline and photos of the unfinished one.',
+    replace: 'Discard and start new',
+  },
+  unreadable: {
+    title: { one: '%{count} site could not be read', other: '%{count} sites could not be read' },
+    body: 'Nothing was deleted. Updating Sunsill or restoring a backup may help.',
+    action: 'Restore a backup',
+  },
+  ad: { label: 'Ad', text: 'Keep every site with Sunsill Pro' },
+}

@@ -1,4 +1,3 @@
-import { clamp } from '../angles'
 import { splitPathByShade } from '../astronomy/skyPaths'
 import { getSunArcs } from '../astronomy/sunArcs'
 import { createPolarProjection } from './polarProjection'
@@ -20,29 +19,29 @@ function createRing({ center, getDistance }, elevationDeg, attributes) {
   return { type: 'circle', cx: center, cy: center, r, fill: 'none', ...attributes }
 }
 
-function createGridShapes(projection, palette, formatter) {
-  const labelStyle = { fill: palette.secondary, font: 'medium' }
-  return [
-    ...RING_ELEVATIONS_DEG.flatMap((elevationDeg) => [
-      createRing(projection, elevationDeg, { stroke: palette.primary, strokeOpacity: 0.14 }),
-      createCenteredText(
-        projection.getPointAt(0, projection.getDistance(elevationDeg) - 8),
-        formatter.formatDegrees(elevationDeg),
-        { fill: palette.primary, fillOpacity: 0.7, fontSize: 9 },
-      ),
-    ]),
-    ...CARDINAL_AZIMUTHS_DEG.map((azimuthDeg) =>
-      createCenteredText(
-        projection.getPointAt(azimuthDeg, projection.radius + 11),
-        formatter.formatCompassPoint(azimuthDeg),
-        { ...labelStyle, fontSize: 12 },
-      ),
+export function createCompassLetters(projection, palette, formatter) {
+  return CARDINAL_AZIMUTHS_DEG.map((azimuthDeg) =>
+    createCenteredText(
+      projection.getPointAt(azimuthDeg, projection.radius + 11),
+      formatter.formatCompassPoint(azimuthDeg),
+      { fill: palette.secondary, font: 'medium', fontSize: 12 },
     ),
-  ]
+  )
 }
 
-function createArcShapes(projection, { colorKey, points }, obstruction, palette) {
-  const strokeWidth = clamp(projection.radius / 56, 1.2, 16)
+function createGridShapes(projection, palette, formatter) {
+  const rings = RING_ELEVATIONS_DEG.flatMap((elevationDeg) => [
+    createRing(projection, elevationDeg, { stroke: palette.primary, strokeOpacity: 0.14 }),
+    createCenteredText(
+      projection.getPointAt(0, projection.getDistance(elevationDeg) - 8),
+      formatter.formatDegrees(elevationDeg),
+      { fill: palette.primary, fillOpacity: 0.7, fontSize: 9 },
+    ),
+  ])
+  return [...rings, ...createCompassLetters(projection, palette, formatter)]
+}
+
+function createArcShapes(projection, { colorKey, points }, obstruction, { palette, strokeWidth }) {
   return splitPathByShade(points, obstruction).map((segment) => ({
     type: 'path',
     d: createPathData(segment.points.map(projection.projectDirection)),
@@ -65,10 +64,10 @@ function createPhotoShapes(projection, photo, photoIndex, palette) {
   ]
 }
 
-function createBodyShapes(projection, body, palette) {
+function createBodyShapes(projection, body, { palette, strokeWidth }) {
   const { x, y } = projection.projectDirection(body)
   const disc = { type: 'circle', cx: x, cy: y, fill: palette[body.colorKey] }
-  const discRadius = projection.radius / 20
+  const discRadius = 2.8 * strokeWidth
   return [
     { ...disc, r: 2.1 * discRadius, fillOpacity: 0.25 },
     { ...disc, r: discRadius },
@@ -89,20 +88,22 @@ export function createSkyDiagram({
   hasLabels = size >= MIN_LABELLED_SIZE,
   arcs = getSunArcs(site, localDate),
   bodies = [],
+  lineScale = 1,
 }) {
   const { obstruction, photos = [] } = site
   const projection = createPolarProjection({ size, hasLabels })
+  const lineStyle = { palette, strokeWidth: lineScale * Math.max(1.2, projection.radius / 56) }
   const shapes = [
     ...createRegionShapes(projection, obstruction, palette),
     createRing(projection, 0, { stroke: palette.raised }),
     ...(hasLabels ? createGridShapes(projection, palette, formatter) : []),
-    ...arcs.flatMap((arc) => createArcShapes(projection, arc, obstruction, palette)),
+    ...arcs.flatMap((arc) => createArcShapes(projection, arc, obstruction, lineStyle)),
     ...(hasLabels ? photos : []).flatMap((photo, photoIndex) =>
       createPhotoShapes(projection, photo, photoIndex, palette),
     ),
     ...bodies
       .filter((body) => body.elevationDeg >= 0)
-      .flatMap((body) => createBodyShapes(projection, body, palette)),
+      .flatMap((body) => createBodyShapes(projection, body, lineStyle)),
   ]
   const definitions = createRegionDefinitions(projection, palette)
   return { width: size, height: size, definitions, shapes }

@@ -11,27 +11,35 @@ import { createSkyDiagram } from './skyDiagram'
 const LOCATION = { lat: 42, lon: 0 }
 const ARC_DATES = { juneArc: '2027-06-21', decemberArc: '2027-12-21', todayArc: '2027-03-21' }
 const SUN_DATE = new Date('2027-03-21T10:45:00Z')
-const GROUND_ELEVATION_DEG = 4
 
-const getTreeHeight = (offset) => Math.sqrt(1 - offset ** 2)
-const getHouseHeight = (offset) => 1 - 0.4 * Math.abs(offset)
+/** Each outline maps an offset from its centre, -1 to 1, to a share of its height. */
+const OUTLINES = {
+  tree: (offset) => Math.sqrt(1 - offset ** 2) * (0.95 + 0.05 * Math.cos(11 * offset)),
+  fir: (offset) => 1 - Math.abs(offset),
+  house: (offset) => 1 - 0.45 * Math.abs(offset),
+  block: () => 1,
+}
+/** Outline, azimuth, half width and height, in degrees. */
 const SILHOUETTES = [
-  { getHeight: getHouseHeight, azimuthDeg: 12, halfWidthDeg: 19, heightDeg: 27 },
-  { getHeight: getTreeHeight, azimuthDeg: 45, halfWidthDeg: 12, heightDeg: 17 },
-  { getHeight: getTreeHeight, azimuthDeg: 92, halfWidthDeg: 11, heightDeg: 16 },
-  { getHeight: getTreeHeight, azimuthDeg: 108, halfWidthDeg: 9, heightDeg: 12 },
-  { getHeight: getHouseHeight, azimuthDeg: 163, halfWidthDeg: 14, heightDeg: 16 },
-  { getHeight: getTreeHeight, azimuthDeg: 226, halfWidthDeg: 13, heightDeg: 25 },
-  { getHeight: getTreeHeight, azimuthDeg: 247, halfWidthDeg: 16, heightDeg: 34 },
-  { getHeight: getHouseHeight, azimuthDeg: 321, halfWidthDeg: 14, heightDeg: 19 },
+  ['tree', 124, 7, 8],
+  ['house', 141, 8, 13],
+  ['block', 145, 1, 14],
+  ['fir', 155, 4, 12],
+  ['house', 170, 9, 15],
+  ['block', 185, 5, 9],
+  ['block', 195, 5, 17],
+  ['fir', 207, 5, 16],
+  ['tree', 224, 14, 27],
+  ['tree', 241, 9, 17],
+  ['fir', 254, 4, 10],
 ]
 
 function getSkylineElevation(azimuthDeg) {
-  const elevationsDeg = SILHOUETTES.map((silhouette) => {
-    const offset = getAzimuthDifference(azimuthDeg, silhouette.azimuthDeg) / silhouette.halfWidthDeg
-    return Math.abs(offset) <= 1 ? silhouette.heightDeg * silhouette.getHeight(offset) : 0
+  const elevationsDeg = SILHOUETTES.map(([outline, centerDeg, halfWidthDeg, heightDeg]) => {
+    const offset = getAzimuthDifference(azimuthDeg, centerDeg) / halfWidthDeg
+    return Math.abs(offset) <= 1 ? heightDeg * OUTLINES[outline](offset) : 0
   })
-  return Math.max(GROUND_ELEVATION_DEG, ...elevationsDeg)
+  return Math.max(...elevationsDeg)
 }
 
 function createArc([colorKey, date]) {
@@ -40,12 +48,13 @@ function createArc([colorKey, date]) {
   return { colorKey, points: points.filter((point) => point.elevationDeg >= 0) }
 }
 
-export function createSkyIllustration({ size, palette }) {
+export function createSkyIllustration({ size, palette, lineScale = 1.4 }) {
   const horizon = createRange(AZIMUTH_COUNT).map(getSkylineElevation)
   return createSkyDiagram({
     site: { obstruction: { ...createEmptyObstruction(), horizon } },
     size,
     palette,
+    lineScale,
     hasLabels: false,
     arcs: Object.entries(ARC_DATES).map(createArc),
     bodies: [{ ...getSunPosition(SUN_DATE, LOCATION), colorKey: 'todayArc' }],

@@ -11,6 +11,7 @@ export const ZENITH_DEG = 90
 export const LEAFLESS_TRANSMITTANCE = 0.5
 
 const NORTHERN_LEAFLESS_MONTH_INDEXES = [10, 11, 0, 1, 2]
+const SOUTHERN_LEAFLESS_MONTH_INDEXES = [4, 5, 6, 7, 8]
 
 export function getAzimuthIndex(azimuthDeg) {
   'worklet'
@@ -48,8 +49,12 @@ export function mergeHorizons(baseHorizon, newHorizon) {
 }
 
 /** November to March north of the equator, May to September south of it. */
+export function getLeaflessMonthIndexes(lat) {
+  return lat >= 0 ? NORTHERN_LEAFLESS_MONTH_INDEXES : SOUTHERN_LEAFLESS_MONTH_INDEXES
+}
+
 export function isLeaflessMonth(monthIndex, lat) {
-  return NORTHERN_LEAFLESS_MONTH_INDEXES.includes(lat >= 0 ? monthIndex : (monthIndex + 6) % 12)
+  return getLeaflessMonthIndexes(lat).includes(monthIndex)
 }
 
 /** The share of direct sunlight, 0 to 1, that arrives from a geometric sun position. */

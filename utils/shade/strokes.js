@@ -33,3 +33,12 @@ export function applyStroke(obstruction, tool, from, to) {
   const isEmpty = values.every((value) => value === emptyValue)
   return { ...obstruction, [field]: isEmpty ? null : values }
 }
+
+/** A skyline stroke that can only lower `scannedHorizon`, and leaves unknown sky unknown. */
+export function applyLoweringStroke(obstruction, scannedHorizon, from, to) {
+  const { horizon } = applyStroke(obstruction, 'skyline', from, to)
+  return {
+    ...obstruction,
+    horizon: horizon.map((elevationDeg, index) => Math.min(elevationDeg, scannedHorizon[index])),
+  }
+}

@@ -1,0 +1,43 @@
+// Renders the app icon, the Android adaptive icons and the splash image from the app's emblem.
+
+import path from 'node:path'
+import { colors } from '../components/theme'
+import { launchBrowser } from '../test/browser/support/chromium'
+import { createSkyIllustration } from '../utils/drawing/skyIllustration'
+import { renderSvgMarkup } from '../utils/drawing/svgMarkup'
+
+const IMAGE_SIZE = 1024
+const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/images')
+
+const ICON_PALETTE = { ...colors, skyHorizon: '#2f6fc0', decemberArc: '#bfdbfe', raised: '#71717a' }
+/** Android tints a themed icon and reads only its alpha channel. */
+const MONOCHROME_PALETTE = {
+  ...Object.fromEntries(Object.keys(colors).map((key) => [key, '#ffffff'])),
+  ground: 'none',
+  skyZenith: '#ffffff55',
+  skyHorizon: '#ffffff55',
+}
+
+// A launcher's mask is guaranteed to keep only the central 61% of an adaptive icon.
+const IMAGES = [
+  { name: 'icon', emblemShare: 0.84, palette: ICON_PALETTE, background: colors.card },
+  { name: 'adaptive-icon', emblemShare: 0.58, palette: ICON_PALETTE },
+  { name: 'monochrome-icon', emblemShare: 0.58, palette: MONOCHROME_PALETTE },
+  { name: 'splash-icon', emblemShare: 0.98, palette: ICON_PALETTE },
+]
+
+async function buildIcons() {
+  const browser = await launchBrowser()
+  const page = await browser.newPage({ viewport: { width: IMAGE_SIZE, height: IMAGE_SIZE } })
+  for (const { name, emblemShare, palette, background = 'none' } of IMAGES) {
+    const size = Math.round(emblemShare * IMAGE_SIZE)
+    const emblem = renderSvgMarkup(createSkyIllustration({ size, palette, lineScale: 2.2 }))
+    const style = `margin:0;height:100vh;display:grid;place-items:center;background:${background}`
+    await page.setContent(`<body style="${style}">${emblem}</body>`)
+    const imagePath = path.join(OUTPUT_DIRECTORY, `${name}.png`)
+    await page.screenshot({ path: imagePath, omitBackground: background === 'none' })
+  }
+  await browser.close()
+}
+
+buildIcons()
