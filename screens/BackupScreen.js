@@ -2,10 +2,7 @@ import { useSelector } from 'react-redux'
 import AppText from '../components/AppText'
 import CreateBackupCard from '../components/backup/CreateBackupCard'
 import RestoreBackupCard from '../components/backup/RestoreBackupCard'
-import SaveFailedNotice from '../components/SaveFailedNotice'
-import ScreenFrame from '../components/ScreenFrame'
-import ScreenHeader from '../components/ScreenHeader'
-import ScrollContent from '../components/ScrollContent'
+import ScrollScreen from '../components/ScrollScreen'
 import { useBackup } from '../hooks/useBackup'
 import { useTranslation } from '../hooks/useTranslation'
 import { MAX_BACKUP_GIGABYTES } from '../store/backup/backupFormat'
@@ -23,24 +20,20 @@ export default function BackupScreen() {
   ]
 
   return (
-    <ScreenFrame>
-      <ScreenHeader title={translate('backup.title')} subtitle={hasSites && contents.join(' · ')} />
-      <ScrollContent>
-        <SaveFailedNotice />
-        <AppText tone="secondary" className="px-1 pb-1.5">
-          {translate('backup.intro')}
-        </AppText>
-        <CreateBackupCard
-          task={creation}
-          share={share}
-          hasSites={hasSites}
-          isDisabled={restoration.isRunning}
-        />
-        <RestoreBackupCard task={restoration} hasSites={hasSites} isDisabled={creation.isRunning} />
-        <AppText variant="caption" tone="secondary" className="px-1">
-          {translate('backup.sizeLimit', { limit: MAX_BACKUP_GIGABYTES })}
-        </AppText>
-      </ScrollContent>
-    </ScreenFrame>
+    <ScrollScreen title={translate('backup.title')} subtitle={hasSites && contents.join(' · ')}>
+      <AppText tone="secondary" className="px-1 pb-1.5">
+        {translate('backup.intro')}
+      </AppText>
+      <CreateBackupCard
+        task={creation}
+        share={share}
+        hasSites={hasSites}
+        isDisabled={restoration.isRunning}
+      />
+      <RestoreBackupCard task={restoration} hasSites={hasSites} isDisabled={creation.isRunning} />
+      <AppText variant="caption" tone="secondary" className="px-1">
+        {translate('backup.sizeLimit', { limit: MAX_BACKUP_GIGABYTES })}
+      </AppText>
+    </ScrollScreen>
   )
 }
