@@ -11,7 +11,6 @@ export default function NightCard({ day: { location, moon, darkPeriods } }) {
   const context = useTimeTextContext(location.timeZone)
   const { translate, formatter } = context
   const missingEventText = formatMissingMoonEvent(moon, translate)
-  const darknessTitle = translate('lightTimes.darkness.title')
 
   return (
     <RowGroup>
@@ -38,15 +37,13 @@ export default function NightCard({ day: { location, moon, darkPeriods } }) {
         />
       ))}
       {missingEventText && <TimeRow colorKey="raised" title={missingEventText} />}
-      {darkPeriods.map((period) => (
+      {darkPeriods.length > 0 ? (
         <TimeRow
-          key={period.start.getTime()}
           colorKey="skyHorizon"
-          title={darknessTitle}
-          time={formatPeriod(period, context)}
+          title={translate('lightTimes.darkness.title')}
+          time={darkPeriods.map((period) => formatPeriod(period, context)).join('\n')}
         />
-      ))}
-      {darkPeriods.length === 0 && (
+      ) : (
         <TimeRow colorKey="raised" title={translate('lightTimes.darkness.none')} />
       )}
     </RowGroup>

@@ -24,7 +24,7 @@ export default function TimeRow({ colorKey, title, detail, time, note }) {
               </AppText>
             )}
             {Boolean(time) && (
-              <AppText isTabular variant="heading">
+              <AppText isTabular variant="heading" className="text-right">
                 {time}
               </AppText>
             )}

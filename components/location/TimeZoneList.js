@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native'
 import { useFormatter } from '../../hooks/useFormatter'
 import { useServices } from '../../hooks/useServices'
 import { useTranslation } from '../../hooks/useTranslation'
-import { searchTimeZones, suggestTimeZones } from '../../utils/location/timeZoneSearch'
+import { createTimeZoneSearch, suggestTimeZones } from '../../utils/location/timeZoneSearch'
 import AppText from '../AppText'
 import Field from '../Field'
 import ListRow from '../ListRow'
@@ -13,6 +13,7 @@ export default function TimeZoneList({ coordinates, timeZone, onSelect }) {
   const formatter = useFormatter()
   const { clock, locale } = useServices()
   const [query, setQuery] = useState('')
+  const [searchTimeZones] = useState(createTimeZoneSearch)
   const zones = query.trim()
     ? searchTimeZones(query)
     : suggestTimeZones(coordinates, [timeZone, locale.getLocale().timeZone])

@@ -51,6 +51,7 @@ function SiteOutlook({ site, onPress }) {
             height: CURVE_HEIGHT,
             palette: colors,
             formatter,
+            translate,
           })}
         />
       </SkyCard>
@@ -68,9 +69,7 @@ function Invitation({ onPress }) {
       onPress={onPress}
     >
       <SkyCard className="flex-row items-center gap-3.5">
-        <View>
-          <Icon name="sunny" tone="accent" size={28} />
-        </View>
+        <Icon name="sunny" tone="accent" size={28} />
         <View className="flex-1 gap-0.5">
           <AppText variant="heading">{translate('lightTimes.title')}</AppText>
           <AppText variant="caption">{translate('lightTimes.today.invitation')}</AppText>

@@ -4,7 +4,7 @@ import { clamp } from '../angles'
 import { createRange } from '../arrays'
 import { addDays } from './localTime'
 
-export const DAYS_PER_WEEK = 7
+const DAYS_PER_WEEK = 7
 const WEEKS_PER_GRID = 6
 /** The years in which the ephemeris and the time zone rules are both meaningful. */
 const FIRST_YEAR = 1900

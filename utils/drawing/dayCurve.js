@@ -123,11 +123,15 @@ function getCompactTimeRange({ bounds, horizonEvents }, now) {
   }
 }
 
-/** The daylight part of `day`, with the times of sunrise and sunset below it. */
-export function createCompactDayCurve({ day, now, width, height, palette, formatter }) {
+/** The daylight part of `day`, above the times of sunrise and sunset or the reason for none. */
+export function createCompactDayCurve({ day, now, width, height, palette, formatter, translate }) {
   const timeRange = getCompactTimeRange(day, now)
   const scales = createScales({ day, timeRange, width, height: height - LABEL_FONT_SIZE / 2 })
   const labels = []
+  if (day.polarState) {
+    const text = translate(`lightTimes.${day.polarState}`)
+    labels.push(createLabel({ text, x: width / 2, y: height - 3, width, palette }))
+  }
   for (const { date } of day.horizonEvents) {
     const minX = labels.length > 0 ? labels[labels.length - 1].x + 2 * LABEL_HALF_WIDTH : 0
     const text = formatter.formatTime(date, day.location.timeZone)

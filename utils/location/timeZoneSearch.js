@@ -1,5 +1,6 @@
 import { clamp, getAzimuthDifference } from '../angles'
 import { isKnownTimeZone, listTimeZones, lookUpTimeZone } from '../astronomy/localTime'
+import { createSearch } from '../input/searchText'
 
 const MAX_RESULT_COUNT = 20
 const NEIGHBOUR_OFFSETS_DEG = [0, -0.5, 0.5, -2, 2]
@@ -7,25 +8,11 @@ const NEIGHBOUR_OFFSETS_DEG = [0, -0.5, 0.5, -2, 2]
 const SEARCHABLE_ZONE_PATTERN =
   /^(UTC$|(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/)/
 
-function normalizeName(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f.']/g, '')
-    .replace(/[\s_-]+/g, ' ')
-    .trim()
-    .toLowerCase()
-}
-
-/** Zones whose name contains `query`, starting with the cities that begin with it. */
-export function searchTimeZones(query) {
-  const normalizedQuery = normalizeName(query)
-  const matches = listTimeZones().filter(
-    (name) => SEARCHABLE_ZONE_PATTERN.test(name) && normalizeName(name).includes(normalizedQuery),
-  )
-  const prefixMatches = matches.filter((name) =>
-    normalizeName(name.split('/').pop()).startsWith(normalizedQuery),
-  )
-  return [...new Set([...prefixMatches, ...matches])].slice(0, MAX_RESULT_COUNT)
+/** Returns `search(query)`, which lists the first zones whose area or city holds the query's words. */
+export function createTimeZoneSearch() {
+  const names = listTimeZones().filter((name) => SEARCHABLE_ZONE_PATTERN.test(name))
+  const search = createSearch(names, (name) => name)
+  return (query) => search(query).slice(0, MAX_RESULT_COUNT)
 }
 
 /** `preferredZones`, then the zones around the coordinates: the candidates near a border. */
