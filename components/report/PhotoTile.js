@@ -8,6 +8,7 @@ import AppText from '../AppText'
 import Icon from '../Icon'
 import PressableScale from '../PressableScale'
 
+/** `number` is the photo's mark on the sky diagram. */
 export default function PhotoTile({ photo, number, onPress }) {
   const { files } = useServices()
   const translate = useTranslation()
@@ -22,7 +23,7 @@ export default function PhotoTile({ photo, number, onPress }) {
       onPress={onPress}
     >
       {isMissing ? (
-        <View className="flex-1 items-center justify-center gap-1 px-1.5 pb-6">
+        <View className="flex-1 items-center justify-center gap-1 px-1.5">
           <Icon name="image-outline" size={24} tone="secondary" />
           <AppText variant="micro" tone="secondary" className="text-center">
             {translate('report.photos.missing')}
@@ -30,13 +31,18 @@ export default function PhotoTile({ photo, number, onPress }) {
         </View>
       ) : (
         <Image
-          testID={`photo-${photo.id}`}
+          testID="report-photo"
           source={{ uri: files.getUri(photo.path) }}
           contentFit="cover"
           style={StyleSheet.absoluteFill}
           onError={() => setIsMissing(true)}
         />
       )}
+      <View className="absolute left-1.5 top-1.5 min-h-5 min-w-5 justify-center rounded-full bg-primary px-1">
+        <AppText variant="micro" tone="background" className="text-center">
+          {number}
+        </AppText>
+      </View>
       <View className="absolute bottom-1.5 left-1.5 rounded-md bg-toolbar px-1.5 py-0.5">
         <AppText variant="micro">{bearing}</AppText>
       </View>

@@ -42,7 +42,7 @@ export default function ReportHeader({ site }) {
             <AppText variant="title" numberOfLines={2} className="shrink">
               {site.name}
             </AppText>
-            <Icon name="pencil" size={13} tone="secondary" />
+            <Icon name="create-outline" size={16} tone="secondary" />
           </View>
           <AppText variant="caption" tone="secondary">
             {locationText}

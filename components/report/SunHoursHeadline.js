@@ -34,8 +34,8 @@ export default function SunHoursHeadline({ report, monthIndex, onStepMonth }) {
           {translate('report.hoursPerDay', { inMonth: formatter.formatMonth(monthIndex, 'in') })}
         </AppText>
       </View>
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1 gap-1">
+      <View className="flex-row items-center gap-2 py-1">
+        <View className="flex-1 gap-1.5">
           <Badge label={translate(exposureKey)} tone={EXPOSURE_TONES[exposure]} />
           <AppText variant="caption" tone="secondary">
             {translate('report.hoursPerMonth', {

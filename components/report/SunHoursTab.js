@@ -13,6 +13,7 @@ export default function SunHoursTab({ site }) {
   return (
     <>
       <SunHoursCard site={site} />
+      <SkyCard site={site} maxSize={DIAGRAM_SIZE} />
       <RowGroup>
         <LightTimesRow siteId={site.id} />
         <RouteRow
@@ -24,7 +25,6 @@ export default function SunHoursTab({ site }) {
         />
         <MethodRow />
       </RowGroup>
-      <SkyCard site={site} maxSize={DIAGRAM_SIZE} />
     </>
   )
 }
