@@ -17,7 +17,7 @@ import PressableScale from '../PressableScale'
 function Stepper({ label, previousLabel, nextLabel, onStep }) {
   return (
     <View
-      className="grow flex-row items-center rounded-full"
+      className="flex-row items-center rounded-full"
       style={{ backgroundColor: usePalette().control }}
     >
       <IconButton
@@ -27,9 +27,11 @@ function Stepper({ label, previousLabel, nextLabel, onStep }) {
         onPress={() => onStep(-1)}
       />
       <AppText
-        variant="heading"
+        adjustsFontSizeToFit
+        numberOfLines={1}
+        variant="label"
         aria-live="polite"
-        maxFontSizeMultiplier={1.15}
+        maxFontSizeMultiplier={1.3}
         className="flex-1 text-center"
       >
         {label}
@@ -80,7 +82,7 @@ export default function MonthCalendar({ localDate, todayDate, onSelect }) {
   return (
     <View>
       <View className="flex-row gap-2 pb-4">
-        <View className="flex-[4] flex-row">
+        <View className="flex-1">
           <Stepper
             label={formatter.formatMonth(monthIndex)}
             previousLabel={translate('lightTimes.datePicker.previousMonth')}
@@ -88,7 +90,7 @@ export default function MonthCalendar({ localDate, todayDate, onSelect }) {
             onStep={(step) => setMonthStart(getMonthStart(monthStart, step))}
           />
         </View>
-        <View className="flex-[3] flex-row">
+        <View className="w-[136px]">
           <Stepper
             label={year}
             previousLabel={translate('lightTimes.datePicker.previousYear')}

@@ -12,7 +12,7 @@ export default function LastKnownRow({ lastKnown: { location, age }, onSelect })
       <ListRow
         icon="time-outline"
         title={translate('location.useLastKnown')}
-        subtitle={`${useFormatter().formatCoordinates(location)} · ${ageText}`}
+        subtitle={`${useFormatter().formatCoordinates(location)}\n${ageText}`}
         onPress={() => onSelect(location)}
       />
     </View>

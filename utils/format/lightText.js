@@ -2,8 +2,9 @@
 
 import { MS_PER_MINUTE } from '../calendar'
 
+/** Non-breaking spaces keep the hours and the minutes on one line. */
 export function formatDurationMs(durationMs, formatter) {
-  return formatter.formatDuration(durationMs / MS_PER_MINUTE)
+  return formatter.formatDuration(durationMs / MS_PER_MINUTE).replaceAll(' ', '\u00a0')
 }
 
 /** An end that continues past midnight is left out: "until 04:09", "from 21:54". */

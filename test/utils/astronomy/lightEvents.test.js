@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { createRange } from '../../../utils/arrays'
 import { findCrossings, sampleCurve } from '../../../utils/astronomy/crossings'
 import { findLightEvents } from '../../../utils/astronomy/lightEvents'

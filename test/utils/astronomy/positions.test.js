@@ -1,5 +1,5 @@
 import * as SunCalc from 'suncalc'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { getMoonPhase } from '../../../utils/astronomy/moonPhase'
 import { getInstant } from '../../../utils/astronomy/localTime'
 import {

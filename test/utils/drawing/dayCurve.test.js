@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { colors } from '../../../components/theme'
 import { computeLightDay } from '../../../utils/astronomy/lightDay'
 import { getLocalDate } from '../../../utils/astronomy/localTime'
