@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native'
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context'
 import App from '../../App'
 import { createSimulator } from './createSimulator'
+import './phone.css'
 
 const NOTCHED_INSETS = { top: 47, right: 0, bottom: 34, left: 0 }
 const CLASSIC_INSETS = { top: 24, right: 0, bottom: 0, left: 0 }

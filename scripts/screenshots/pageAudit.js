@@ -18,7 +18,7 @@ window.auditPage = function auditPage(minTouchSize) {
   const getName = (element) => element.getAttribute('aria-label') || getText(element)
   const quoteText = (text) => `"${text.slice(0, 50)}"`
 
-  /** The first ancestor that cuts off `box`, unless it can be scrolled into view. */
+  /** Whether an ancestor cuts off a part of `box` that cannot be scrolled into view. */
   function isCutOff(element, box) {
     let [canClipX, canClipY] = [true, true]
     for (let parent = element.parentElement; parent; parent = parent.parentElement) {
@@ -61,12 +61,17 @@ window.auditPage = function auditPage(minTouchSize) {
   }
 
   function auditControl(element) {
+    // A field is an input inside a pressable box: the input has the label, and the box the size.
+    if (element.querySelector('input, textarea')) return null
     const name = getName(element)
     if (!name) return `control without a label: ${element.outerHTML.slice(0, 90)}`
     if (!element.matches('[role], button, input, textarea')) {
       return `control without a role: ${quoteText(name)}`
     }
-    const { offsetWidth: width, offsetHeight: height } = element
+    const box =
+      element.matches('input, textarea') &&
+      element.parentElement.closest('[tabindex], [role="switch"]')
+    const { offsetWidth: width, offsetHeight: height } = box || element
     const isSmall = Math.min(width, height) < minTouchSize
     return isSmall && `touch target of ${width}x${height}: ${quoteText(name)}`
   }

@@ -17,7 +17,7 @@ export const CONTROL_GROUPS = {
       options: Object.fromEntries(Object.keys(PANORAMAS).map((name) => [name, name])),
     },
     { name: 'location', label: 'Location', options: { ...LOCATIONS, 'No GPS fix': null } },
-    { name: 'now', label: 'Date and time', type: 'date', shouldRestart: true },
+    { name: 'now', label: 'Date', type: 'date', shouldRestart: true },
   ],
   Sensors: [
     { name: 'compassBiasDeg', label: 'Compass bias', range: { min: -40, max: 40, step: 1 } },

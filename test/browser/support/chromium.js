@@ -3,6 +3,27 @@ import which from 'which'
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable']
 
+/**
+ * This list replaces Playwright's. The address bar's popups are web pages, which would triple the
+ * processor time of opening a phone; the other features use the network or delay input.
+ */
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'InitialWebUI',
+  'WebUIReloadButton',
+  'PreloadTopChromeWebUI',
+  'AimEnabled',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+]
+
 function findExecutable() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
@@ -18,6 +39,8 @@ export function launchBrowser() {
     executablePath: findExecutable(),
     args: [
       '--disable-background-networking',
+      '--disable-gpu',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
     ],
   })

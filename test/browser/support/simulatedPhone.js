@@ -8,7 +8,13 @@ const LOAD_TIMEOUT_MS = 110_000
 const ACTION_TIMEOUT_MS = 20_000
 const SAVE_DURATION_MS = 300
 const SETTING_NAMES = [...Object.keys(DEFAULT_SETTINGS), 'pose']
-const DEFAULT_REGIONS = { en: 'IE' }
+/** English without a region would be American. This is the locale of the Jest fakes. */
+const EUROPEAN_ENGLISH = {
+  regionCode: 'DE',
+  currencySymbol: '€',
+  uses24HourClock: true,
+  firstWeekday: 1,
+}
 
 function splitOptions(options) {
   const entries = Object.entries(options)
@@ -32,7 +38,7 @@ export async function openSimulatedPhone({
   pixelRatio = 1,
   fontScale = 1,
   language = 'en',
-  region = DEFAULT_REGIONS[language],
+  region,
   timeZone = 'Europe/Berlin',
   locale,
   hasReducedMotion = false,
@@ -63,7 +69,10 @@ export async function openSimulatedPhone({
   await page.exposeFunction('renderPdf', async (document) =>
     (await renderPdf(browser, document)).toString('base64'),
   )
-  const simulatorOptions = JSON.stringify({ ...splitOptions(options), locale })
+  const simulatorOptions = JSON.stringify({
+    ...splitOptions(options),
+    locale: { ...(language === 'en' && !region && EUROPEAN_ENGLISH), ...locale },
+  })
   await page.addInitScript(
     `window.sunsillOptions = { ...${simulatorOptions}, renderPdf: (page) => window.renderPdf(page) }`,
   )

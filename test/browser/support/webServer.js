@@ -7,13 +7,13 @@ import path from 'node:path'
 import { promisify } from 'node:util'
 import sirv from 'sirv'
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '../../..')
+const PROJECT_DIRECTORY = path.resolve(__dirname, '../../../dev')
 
 async function exportWebBuild(outputDirectory) {
   const cliPath = require.resolve('expo/bin/cli')
-  const exportArguments = ['export', 'dev', '--platform', 'web', '--output-dir', outputDirectory]
+  const exportArguments = ['export', '--platform', 'web', '--output-dir', outputDirectory]
   await promisify(execFile)(process.execPath, [cliPath, ...exportArguments], {
-    cwd: ROOT_DIRECTORY,
+    cwd: PROJECT_DIRECTORY,
     env: { ...process.env, NODE_ENV: 'production' },
   })
 }
