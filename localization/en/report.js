@@ -8,6 +8,8 @@ export default {
   likelyRange: 'Likely %{low} to %{high}',
   clearSkyCaption: 'Best case, with no clouds all year',
   lostToShade: '%{percent} lost to shade',
+  lostToShadeAtLeast: 'At least %{percent} lost to shade',
+  noShadeYet: 'No shade mapped so far',
   monthYield: '%{month}: %{energy} kWh, %{percent} lost to shade',
   chartSummary:
     'Energy for each month. Most in %{bestMonth}, %{bestEnergy} kWh. Least in %{worstMonth}, %{worstEnergy} kWh.',

@@ -61,12 +61,16 @@ export function describeSunHoursGrid({ sunHoursPerDay }, translate, formatter) {
   })
 }
 
+function getYearlyLossKey({ isUpperBound, shadeLossPct }) {
+  if (!isUpperBound) return 'report.lostToShade'
+  return Math.round(shadeLossPct) === 0 ? 'report.noShadeYet' : 'report.lostToShadeAtLeast'
+}
+
 /** The year's shade loss, or with a `monthIndex` that month's energy and loss. */
 export function describeShadeLoss(report, monthIndex, translate, formatter) {
   if (monthIndex === null) {
-    return translate('report.lostToShade', {
-      percent: formatter.formatPercent(report.shadeLossPct),
-    })
+    const percent = formatter.formatPercent(report.shadeLossPct)
+    return translate(getYearlyLossKey(report), { percent })
   }
   return translate('report.monthYield', {
     month: formatter.formatMonth(monthIndex),

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { toRadians } from '../../../utils/angles'
 import { DAYS_PER_MONTH } from '../../../utils/calendar'
 import { createEmptyObstruction } from '../../../utils/shade/obstruction'

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { createRange } from '../../../utils/arrays'
 import { getMonthlyClimate } from '../../../utils/climate/climateGrid'
 import { createEmptyObstruction } from '../../../utils/shade/obstruction'

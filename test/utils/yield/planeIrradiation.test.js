@@ -1,6 +1,6 @@
 // The closed forms in beam.js and skyView.js, against direct summation over the sky.
 
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { toRadians } from '../../../utils/angles'
 import { createRange, sumValues } from '../../../utils/arrays'
 import { getDirectionVector } from '../../../utils/orientation/rotation'

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { sumValues } from '../../../utils/arrays'
 import { createEmptyObstruction } from '../../../utils/shade/obstruction'
 import {
