@@ -10,6 +10,7 @@ import CompassBadge from './CompassBadge'
 import CompassControls from './CompassControls'
 import EditSurface from './EditSurface'
 import MapControls from './MapControls'
+import Reticle from './overlay/Reticle'
 import SkyMarkers from './overlay/SkyMarkers'
 import SkyOverlay from './overlay/SkyOverlay'
 import ScanNotices from './ScanNotices'
@@ -51,6 +52,8 @@ export default function CameraScan({ session, onOpenMenu }) {
         obstruction={shade.obstruction}
         timeZone={location.timeZone}
         isMapping={mode.panel === 'map'}
+        panelHeight={overlay.panelHeight}
+        reticle={<Reticle mode={mode} />}
       >
         <SkyMarkers
           view={view}

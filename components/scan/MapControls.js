@@ -48,7 +48,7 @@ export default function MapControls({ mode, shade, guidance, rejection }) {
         />
       )}
       <SegmentedControl
-        label={translate('scan.toolbar.mapShade')}
+        label={translate('scan.map.tool')}
         surface="hairline"
         options={options}
         value={mode.tool}

@@ -34,7 +34,10 @@ export default function TimeControls({ location, time, bodies: [sun, moon] }) {
             {dateText} <Icon name="chevron-down" size={12} />
           </AppText>
         </PressableScale>
-        <BodyReadout body={sun} />
+        <View className="flex-row items-center gap-2">
+          {moon && <Icon name="sunny" tone="todayArc" size={18} />}
+          <BodyReadout body={sun} />
+        </View>
       </View>
       {moon && (
         <View className="flex-row items-center gap-2.5 px-1 pt-1.5">

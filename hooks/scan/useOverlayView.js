@@ -33,5 +33,12 @@ export function useOverlayView({ tracker, focalLength35Mm }) {
     [width, height, top.height, panel.height],
   )
 
-  return { view, bounds, handleScreenLayout, handleTopLayout, handlePanelLayout }
+  return {
+    view,
+    bounds,
+    panelHeight: panel.height,
+    handleScreenLayout,
+    handleTopLayout,
+    handlePanelLayout,
+  }
 }

@@ -1,12 +1,8 @@
-import { useDeferredValue, useMemo } from 'react'
+import { useMemo } from 'react'
 import { getMoonPhase } from '../../utils/astronomy/moonPhase'
 import { getMoonPosition, getSunPosition } from '../../utils/astronomy/positions'
-import { getMoonPath } from '../../utils/astronomy/skyPaths'
 import { getSunArcs } from '../../utils/astronomy/sunArcs'
-import { MS_PER_MINUTE } from '../../utils/calendar'
-
-// The moon's pass is searched again only this often, in scrubbed or real time.
-const MOON_PATH_STEP_MS = 10 * MS_PER_MINUTE
+import { listMoonArcs, selectMoonArc } from '../../utils/overlay/moonArcs'
 
 /**
  * What is in the sky at `time` (useScanTime): `arcs` in drawing order, and `bodies` at their
@@ -14,16 +10,11 @@ const MOON_PATH_STEP_MS = 10 * MS_PER_MINUTE
  */
 export function useSkyScene({ location, time: { date, localDate }, isMoonVisible }) {
   const sunArcs = useMemo(() => getSunArcs(location, localDate), [location, localDate])
-  const moonTimeMs = useDeferredValue(
-    isMoonVisible ? Math.round(date / MOON_PATH_STEP_MS) * MOON_PATH_STEP_MS : null,
+  const moonArcs = useMemo(
+    () => (isMoonVisible ? listMoonArcs(location, localDate) : null),
+    [location, localDate, isMoonVisible],
   )
-  const moonArc = useMemo(
-    () =>
-      moonTimeMs === null
-        ? null
-        : { colorKey: 'moonArc', ...getMoonPath(new Date(moonTimeMs), location) },
-    [moonTimeMs, location],
-  )
+  const moonArc = moonArcs && selectMoonArc(moonArcs, date)
   const arcs = useMemo(() => (moonArc ? [...sunArcs, moonArc] : sunArcs), [sunArcs, moonArc])
 
   const bodies = useMemo(() => {

@@ -35,6 +35,7 @@ export default {
   },
   map: {
     coverage: 'Share of the sun’s path that is mapped',
+    tool: 'How to map the shade',
     tools: { automatic: 'Automatic', trace: 'Trace', edit: 'Edit' },
     startTracing: 'Start tracing',
     pauseTracing: 'Pause tracing',
@@ -65,7 +66,7 @@ export default {
     },
     skyline: {
       trace: { title: 'Aim at a roof or treetop', body: 'Then tap the pencil to start tracing' },
-      tracing: { title: 'Follow the skyline', body: 'Turn slowly, with the circle on its edge' },
+      tracing: { title: 'Follow the skyline', body: 'Keep the circle on its edge' },
       edit: { title: 'Draw with a finger', body: 'Drag along the skyline to correct it' },
     },
     overhang: {
@@ -138,12 +139,12 @@ export default {
       body: 'Try again. If it keeps failing, free up some space.',
     },
     interference: {
-      title: 'Something is pulling the compass',
+      title: 'The compass is disturbed',
       body: 'Step away from metal and magnets, or tap Align.',
     },
     calibration: {
       title: 'The compass needs calibrating',
-      body: 'Wave the phone in a figure 8 a few times.',
+      body: 'Wave the phone in a figure 8.',
     },
   },
   menu: {

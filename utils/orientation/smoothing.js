@@ -3,7 +3,7 @@
 
 import { getRotationAngleDeg, interpolateQuaternions } from './quaternion'
 
-const SENSOR_TIME_CONSTANT_MS = 80
+export const SENSOR_TIME_CONSTANT_MS = 80
 const UNFILTERED_ANGLE_DEG = 6
 const DISPLAY_TIME_CONSTANT_MS = 30
 const SETTLED_ANGLE_DEG = 0.01

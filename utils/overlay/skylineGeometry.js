@@ -38,11 +38,12 @@ function splitIntoSectors(run) {
   )
 }
 
-/** The vertices that close a sector along its two meridians, each halved to stay under 90°. */
-function createClosingVertices(sector, poleDeg) {
+/** A sector closed along its two meridians, each halved to stay under 90°. */
+function createSectorPolygon(sector, poleDeg) {
   const first = sector[0]
   const last = sector[sector.length - 1]
   return createVertexList([
+    ...sector,
     { azimuthDeg: last.azimuthDeg, elevationDeg: (last.elevationDeg + poleDeg) / 2 },
     { azimuthDeg: last.azimuthDeg, elevationDeg: poleDeg },
     { azimuthDeg: first.azimuthDeg, elevationDeg: poleDeg },
@@ -52,11 +53,10 @@ function createClosingVertices(sector, poleDeg) {
 
 function createProfileGeometry(profile, isPresent, poleDeg) {
   const sectors = findRuns(profile, isPresent).flatMap(splitIntoSectors)
-  const outline = sectors.map(createVertexList)
-  const fill = sectors.map((sector, index) =>
-    outline[index].concat(createClosingVertices(sector, poleDeg)),
-  )
-  return { outline, fill }
+  return {
+    outline: sectors.map(createVertexList),
+    fill: sectors.map((sector) => createSectorPolygon(sector, poleDeg)),
+  }
 }
 
 /** { outline, fill } for the measured skyline, filled down to the nadir. */

@@ -3,11 +3,15 @@ import Svg, { Circle, Path } from 'react-native-svg'
 import { usePalette } from '../../../hooks/usePalette'
 
 const SIZE = 88
+const AIMED_TOOLS = ['automatic', 'trace']
 const CROSSHAIR_PATH_DATA = 'M0-41v12M0 41V29M-41 0h12M41 0H29'
 
-/** Marks the optical axis. `hasCrosshair` is the larger sight for aligning. */
-export default function Reticle({ tone = 'primary', hasCrosshair }) {
+/** Marks the optical axis. Aligning has a larger sight; viewing and editing have none. */
+export default function Reticle({ mode }) {
   const palette = usePalette()
+  const hasCrosshair = mode.panel === 'align'
+  if (!hasCrosshair && !AIMED_TOOLS.includes(mode.activeTool)) return null
+
   const renderSight = (stroke, strokeWidth) => (
     <>
       <Circle r={hasCrosshair ? 29 : 15} fill="none" stroke={stroke} strokeWidth={strokeWidth} />
@@ -19,7 +23,7 @@ export default function Reticle({ tone = 'primary', hasCrosshair }) {
     <View className="absolute inset-0 items-center justify-center">
       <Svg width={SIZE} height={SIZE} viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`}>
         {renderSight(palette.outline, 4)}
-        {renderSight(palette[tone], 2)}
+        {renderSight(mode.isTracing ? palette.good : palette.primary, 2)}
       </Svg>
     </View>
   )

@@ -33,10 +33,10 @@ function SkyLabel({ view, label: { kind, vector, text, colorKey } }) {
         {kind === 'hour' && <Circle r={4.25} fill={palette.primary} {...markProps} />}
         {kind === 'event' && <Path d="M0-7 7 0 0 7-7 0Z" fill={palette[colorKey]} {...markProps} />}
         {kind === 'compass' && <Path d="M-1.5-5h3v10h-3Z" fill={palette.primary} {...markProps} />}
-        <Text {...textProps} stroke={palette.outline} strokeWidth={3.5} strokeLinejoin="round">
+        <Text {...textProps} stroke={palette.toolbar} strokeWidth={3.5} strokeLinejoin="round">
           {text}
         </Text>
-        <Text {...textProps} fill={kind === 'event' ? palette[colorKey] : palette.primary}>
+        <Text {...textProps} fill={palette.primary}>
           {text}
         </Text>
       </Svg>

@@ -1,10 +1,9 @@
 import BodyMarker from './BodyMarker'
 import EdgePointer from './EdgePointer'
-import Reticle from './Reticle'
 
 const BODY_ICONS = { sun: 'sunny', moon: 'moon' }
 
-/** The sun and moon, the pointers to whatever is off screen, and the reticle of the current mode. */
+/** The sun and moon, and the pointers to whatever is off screen. */
 export default function SkyMarkers({ view, bounds, bodies, mode, guidanceTarget }) {
   const isAligning = mode.panel === 'align'
   const risenBodies = bodies.filter((body) => body.elevationDeg > -1)
@@ -33,10 +32,6 @@ export default function SkyMarkers({ view, bounds, bodies, mode, guidanceTarget 
           icon="scan"
           tone="good"
         />
-      )}
-      {isAligning && <Reticle hasCrosshair tone="accent" />}
-      {mode.activeTool && mode.activeTool !== 'edit' && (
-        <Reticle tone={mode.isTracing ? 'good' : 'primary'} />
       )}
     </>
   )

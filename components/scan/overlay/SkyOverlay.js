@@ -12,8 +12,17 @@ import ArcLayer from './ArcLayer'
 import ShadeLayer from './ShadeLayer'
 import SkyLabel from './SkyLabel'
 
-/** The lines and labels over the camera, then `children`. Touches pass through all of it. */
-export default function SkyOverlay({ view, arcs, obstruction, timeZone, isMapping, children }) {
+/** The lines and labels over the camera, then `children` and `reticle`. Touches pass through all of it. */
+export default function SkyOverlay({
+  view,
+  arcs,
+  obstruction,
+  timeZone,
+  isMapping,
+  panelHeight,
+  reticle,
+  children,
+}) {
   const translate = useTranslation()
   const formatter = useFormatter()
   const labels = useMemo(
@@ -50,10 +59,14 @@ export default function SkyOverlay({ view, arcs, obstruction, timeZone, isMappin
           <ArcLayer key={arc.colorKey} view={view} arc={arc} obstruction={obstruction} />
         ))}
       </Svg>
-      {labels.map((label) => (
-        <SkyLabel key={label.key} view={view} label={label} />
-      ))}
-      {children}
+      {/* Text that shone through the translucent panel would mix with the panel's own. */}
+      <View className="absolute inset-x-0 top-0 overflow-hidden" style={{ bottom: panelHeight }}>
+        {labels.map((label) => (
+          <SkyLabel key={label.key} view={view} label={label} />
+        ))}
+        {children}
+      </View>
+      {reticle}
     </View>
   )
 }

@@ -1,0 +1,124 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+import { createSiteFixture } from '../../fixtures/sites'
+import { createImage, createSkylineFrame, encodeImage } from '../../fixtures/skylineFrames'
+import { renderApp } from '../../support/renderApp'
+import {
+  advanceTimers,
+  finishScan,
+  getDrawnLines,
+  openScan,
+  pointCamera,
+  press,
+  SCREEN_CENTER,
+  traceSkyline,
+  translate,
+} from '../../support/scan'
+
+jest.useFakeTimers()
+
+async function mapAutomatically(services, azimuthDeg, skylineDeg) {
+  const jpegBytes = createSkylineFrame({ azimuthDeg, elevationDeg: 20 }, () => skylineDeg)
+  services.camera.setFrameSource(() => jpegBytes)
+  await pointCamera(services, azimuthDeg, 20)
+  await press('scan.toolbar.mapShade')
+  await advanceTimers(600)
+}
+
+function dragFinger(testID, ...points) {
+  const surface = screen.getByTestId(testID)
+  const events = points.map(({ x, y }) => ({ nativeEvent: { locationX: x, locationY: y } }))
+  fireEvent(surface, 'responderGrant', events[0])
+  events.forEach((event) => fireEvent(surface, 'responderMove', event))
+}
+
+test('Map shade reads the skyline from the camera and says what is missing', async () => {
+  const services = await openScan()
+  await mapAutomatically(services, 110, 25)
+
+  expect(getDrawnLines('skyline-outline').length).toBeGreaterThan(0)
+  expect(screen.getByText(/^Turn (left|right) slowly$/)).toBeOnTheScreen()
+  const { horizon } = (await finishScan(services)).obstruction
+  expect(Math.abs(horizon[110] - 25)).toBeLessThan(1)
+  expect(horizon[200]).toBe(-5)
+})
+
+test('frames are captured only in the automatic tool', async () => {
+  const services = await openScan()
+  await mapAutomatically(services, 110, 25)
+  await press('scan.map.tools.edit')
+  const { frameCount } = services.camera
+  await advanceTimers(1000)
+
+  expect(frameCount).toBeGreaterThan(0)
+  expect(services.camera.frameCount).toBe(frameCount)
+})
+
+test('a finger corrects the automatic skyline, and later frames do not undo it', async () => {
+  const services = await openScan()
+  await mapAutomatically(services, 180, 30)
+  await press('scan.map.tools.edit')
+  dragFinger('edit-surface', { ...SCREEN_CENTER, x: 170 }, { ...SCREEN_CENTER, x: 220 })
+  await press('scan.map.tools.automatic')
+  await advanceTimers(900)
+
+  const { horizon } = (await finishScan(services)).obstruction
+  expect(horizon[180]).toBe(20)
+  expect(Math.abs(horizon[190] - 30)).toBeLessThan(1)
+})
+
+test('in the dark, tracing is offered instead', async () => {
+  const services = await openScan()
+  const darkFrame = encodeImage(createImage(() => [4, 4, 6]))
+  services.camera.setFrameSource(() => darkFrame)
+  await pointCamera(services, 180, 20)
+  await press('scan.toolbar.mapShade')
+  await advanceTimers(1200)
+
+  expect(screen.getByText(translate('scan.map.rejections.tooDark.title'))).toBeOnTheScreen()
+  await press('scan.map.traceInstead')
+  expect(screen.getByLabelText(translate('scan.map.startTracing'))).toBeOnTheScreen()
+})
+
+test('undo removes one whole traced line', async () => {
+  const services = await openScan()
+  await traceSkyline(services, [90, 100, 110], 12)
+  await traceSkyline(services, [200, 210, 220], 30)
+  await press('scan.toolbar.mapShade', 'general.undo')
+
+  const { horizon } = (await finishScan(services)).obstruction
+  expect([horizon[95], horizon[205], horizon[215]]).toEqual([12, -5, -5])
+})
+
+test('clear removes everything that was mapped', async () => {
+  const services = await openScan()
+  await traceSkyline(services, [170, 190], 12)
+  await press('scan.menu.open', 'scan.menu.clear')
+
+  expect(new Set((await finishScan(services)).obstruction.horizon)).toEqual(new Set([-5]))
+})
+
+test("an overhang's traced edge becomes the ceiling", async () => {
+  const services = await openScan()
+  await pointCamera(services, 150, 40)
+  await press('scan.menu.open', 'scan.menu.overhang.title', 'scan.map.startTracing')
+  await pointCamera(services, 210, 40)
+
+  const { horizon, ceiling } = (await finishScan(services)).obstruction
+  expect([ceiling[149], ceiling[180], horizon[180]]).toEqual([90, 40, -5])
+})
+
+test("a rescan shows the site's skyline, replaces only what it measures and returns", async () => {
+  const obstruction = { horizon: new Array(360).fill(15), ceiling: null, deciduous: null }
+  const site = createSiteFixture({ obstruction })
+  const { services } = await renderApp({ sites: [site] })
+  fireEvent.press(await screen.findByText(site.name))
+  await press('report.tabs.sky', 'report.rescan')
+  await pointCamera(services, 180, 15, site)
+  expect(getDrawnLines('skyline-outline').length).toBeGreaterThan(0)
+
+  await traceSkyline(services, [170, 190], 35, site)
+  const savedSite = await finishScan(services)
+  expect([169, 180, 191].map((index) => savedSite.obstruction.horizon[index])).toEqual([15, 35, 15])
+  expect(savedSite).toMatchObject({ id: site.id, name: site.name, lat: site.lat })
+  expect(screen.getByLabelText(translate('report.rescan'))).toBeOnTheScreen()
+})
