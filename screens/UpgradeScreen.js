@@ -4,10 +4,10 @@ import Button from '../components/Button'
 import SaveFailedNotice from '../components/SaveFailedNotice'
 import ScreenFooter from '../components/ScreenFooter'
 import ScreenFrame from '../components/ScreenFrame'
-import ScreenHeader from '../components/ScreenHeader'
 import ScrollContent from '../components/ScrollContent'
 import Sheet from '../components/Sheet'
 import BenefitList from '../components/upgrade/BenefitList'
+import FloatingBackButton from '../components/upgrade/FloatingBackButton'
 import ProBackdrop from '../components/upgrade/ProBackdrop'
 import ProHero from '../components/upgrade/ProHero'
 import PurchaseActions from '../components/upgrade/PurchaseActions'
@@ -30,9 +30,7 @@ export default function UpgradeScreen({ navigation }) {
   return (
     <ScreenFrame>
       <ProBackdrop />
-      <ScreenHeader>
-        <></>
-      </ScreenHeader>
+      <FloatingBackButton onPress={() => navigation.goBack()} />
       <ScrollContent hasFooter>
         <ProHero
           title={translate(isPro ? 'upgrade.active.title' : 'upgrade.title')}

@@ -5,7 +5,6 @@ import { selectScanDraft } from './scanDraftSlice'
 import { selectSiteById, selectSites } from './sitesSlice'
 import { hasDocument } from './storage/documentFile'
 import {
-  BACKUP_OUTPUT_DIRECTORY,
   getPhotoDirectory,
   getSiteDirectory,
   getSiteDocumentPath,
@@ -70,7 +69,8 @@ export const orphanCleanupListener = {
     // A failure is not reported, because the next launch repeats the task.
     const runTask = (task) => enqueuePhotoTask(task).catch(() => {})
 
-    await runTask(() => cacheFiles.remove(BACKUP_OUTPUT_DIRECTORY))
+    // The cache holds only shared and picked files, which can be as large as a backup.
+    await runTask(() => cacheFiles.remove(''))
     await delay(LAUNCH_DELAY_MS)
     await runTask(() => files.remove(TRASH_DIRECTORY))
     await runTask(() => files.remove(STAGING_DIRECTORY))

@@ -15,7 +15,7 @@ import { getPhotoPath, TRASH_DIRECTORY } from './storage/paths'
 import { photoSchema, scanDraftSchema, siteSchema } from './storage/schemas'
 
 /** The draft's photos plus, in a rescan, those that the site already has. */
-export function selectScanPhotoCount(state) {
+function selectScanPhotoCount(state) {
   const draft = selectScanDraft(state)
   if (!draft) return 0
   const site = selectSiteById(state, draft.siteId)

@@ -1,30 +1,13 @@
 import { MAX_PHOTO_COUNT } from '../utils/input/limits'
-import { mergeHorizons, ZENITH_DEG } from '../utils/shade/obstruction'
+import { mergeObstructions } from '../utils/shade/obstructionMerge'
 
-/** A scan's ceiling is ZENITH_DEG wherever it traced no overhang. */
-function mergeCeilings(baseCeiling, newCeiling) {
-  if (!baseCeiling || !newCeiling) return newCeiling ?? baseCeiling
-  return newCeiling.map((elevationDeg, index) =>
-    elevationDeg < ZENITH_DEG ? elevationDeg : baseCeiling[index],
-  )
-}
-
-function mergeDeciduous(baseFlags, newFlags) {
-  if (!baseFlags || !newFlags) return newFlags ?? baseFlags
-  return newFlags.map((isDeciduous, index) => isDeciduous || baseFlags[index])
-}
-
-/** The fields of `site` that a rescan changes. The site keeps its location. */
+/** The fields of `site` that a rescan changes. */
 export function getRescanChanges(site, draft) {
-  const { horizon, ceiling, deciduous } = site.obstruction
   // After an interruption between saving a site and removing its draft, both hold the photos.
   const newPhotos = draft.photos.filter(({ id }) => !site.photos.some((photo) => photo.id === id))
   return {
-    obstruction: {
-      horizon: mergeHorizons(horizon, draft.obstruction.horizon),
-      ceiling: mergeCeilings(ceiling, draft.obstruction.ceiling),
-      deciduous: mergeDeciduous(deciduous, draft.obstruction.deciduous),
-    },
+    ...draft.location,
+    obstruction: mergeObstructions(site.obstruction, draft.obstruction),
     photos: [...site.photos, ...newPhotos].slice(0, MAX_PHOTO_COUNT),
     headingAccuracyDeg: draft.headingAccuracyDeg ?? site.headingAccuracyDeg,
   }

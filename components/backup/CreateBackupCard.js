@@ -20,7 +20,7 @@ export default function CreateBackupCard({ task, share, hasSites, isDisabled }) 
   return (
     <TaskCard
       name="create"
-      icon="archive"
+      icon="shield-checkmark"
       body={translate(hasSites ? 'backup.create.body' : 'backup.create.emptyBody')}
       task={task}
     >
@@ -35,7 +35,7 @@ export default function CreateBackupCard({ task, share, hasSites, isDisabled }) 
       )}
       <Button
         icon="share-outline"
-        variant={backup ? 'secondary' : 'primary'}
+        variant={hasSites && !backup ? 'primary' : 'secondary'}
         label={translate('backup.create.action')}
         disabled={isDisabled || !hasSites}
         onPress={task.run}

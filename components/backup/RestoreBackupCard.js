@@ -16,7 +16,7 @@ export default function RestoreBackupCard({ task, hasSites, isDisabled }) {
   }
 
   return (
-    <TaskCard name="restore" icon="download" body={translate('backup.restore.body')} task={task}>
+    <TaskCard name="restore" icon="arrow-undo" body={translate('backup.restore.body')} task={task}>
       {task.result && (
         <Notice
           kind="good"

@@ -5,13 +5,13 @@ import AppText from '../AppText'
 import FadeIn from '../FadeIn'
 import SkyIllustration from '../SkyIllustration'
 
-/** The height that the header, title, benefits and buttons need. The picture takes the rest. */
-const CONTENT_HEIGHT = 620
+/** The height that the title, benefits, a notice and the buttons need. The picture takes the rest. */
+const CONTENT_HEIGHT = 600
 
 export default function ProHero({ title, subtitle }) {
-  const pictureSize = clamp(useSafeAreaFrame().height - CONTENT_HEIGHT, 88, 260)
+  const pictureSize = clamp(useSafeAreaFrame().height - CONTENT_HEIGHT, 116, 280)
   return (
-    <View className="grow items-center justify-center gap-1 px-4 pb-2">
+    <View className="grow items-center justify-center gap-1 px-4 py-2">
       <FadeIn style={{ marginBottom: 10 }}>
         <SkyIllustration size={pictureSize} />
       </FadeIn>

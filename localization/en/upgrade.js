@@ -2,16 +2,16 @@ export default {
   title: 'Sunsill Pro',
   tagline: 'Keep every site open. Pay once.',
   lockedSites: {
-    one: '%{count} of your sites is locked. Pro opens it again.',
-    other: '%{count} of your sites are locked. Pro opens them again.',
+    one: 'Pro opens your %{count} locked site again.',
+    other: 'Pro opens your %{count} locked sites again.',
   },
   benefits: {
     sites: {
       title: 'Unlimited sites',
-      body: 'The free version keeps your %{siteCount} most recent open.',
+      body: 'Open them all, not just the latest %{siteCount}.',
     },
     ads: { title: 'No ads', body: 'Nothing between you and your sites.' },
-    once: { title: 'Yours for good', body: 'One payment. No subscription, no account.' },
+    once: { title: 'Yours for good', body: 'One payment, no subscription.' },
   },
   loadingPrice: 'Getting the price…',
   buy: 'Buy for %{price}',

@@ -6,7 +6,7 @@ import { selectLastSiteNumber } from '../siteCounterSlice'
 import { selectSites } from '../sitesSlice'
 import { trackEvent } from '../statistics'
 import { serializeDocument } from '../storage/documentFile'
-import { BACKUP_OUTPUT_DIRECTORY, getPhotoPath, getSiteDocumentPath } from '../storage/paths'
+import { getPhotoPath, getSiteDocumentPath } from '../storage/paths'
 import {
   CHUNK_BYTES,
   createBackupError,
@@ -18,6 +18,7 @@ import {
 } from './backupFormat'
 import { createZipWriter } from './zipWriter'
 
+const OUTPUT_DIRECTORY = 'backup'
 /** An upper bound for an entry's two headers, each with its name, and its data descriptor. */
 const ENTRY_OVERHEAD_BYTES = 400
 /** Listing a file takes about as long as copying this many bytes. */
@@ -100,15 +101,15 @@ export function createBackup({ signal, onProgress } = {}) {
       }
 
       const now = clock.getNow()
-      const path = `${BACKUP_OUTPUT_DIRECTORY}/${getBackupFileName(now)}`
+      const path = `${OUTPUT_DIRECTORY}/${getBackupFileName(now)}`
       const advance = createProgressTracker(sizeBytes, { signal, onProgress })
-      await cacheFiles.remove(BACKUP_OUTPUT_DIRECTORY)
+      await cacheFiles.remove(OUTPUT_DIRECTORY)
       try {
         await withFileHandle(cacheFiles.openWriter(path), (writer) =>
           writeEntries(createZipWriter(writer, now), entries, files, advance),
         )
       } catch (error) {
-        await cacheFiles.remove(BACKUP_OUTPUT_DIRECTORY)
+        await cacheFiles.remove(OUTPUT_DIRECTORY)
         throw error
       }
 

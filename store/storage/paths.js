@@ -3,8 +3,6 @@
 export const SITES_DIRECTORY = 'sites'
 export const TRASH_DIRECTORY = 'trash'
 export const STAGING_DIRECTORY = 'staging'
-/** In the cache, not in the data directory. */
-export const BACKUP_OUTPUT_DIRECTORY = 'backup'
 
 /** The documents that exist once, in the order in which a save writes them. */
 export const DOCUMENT_PATHS = {

@@ -21,17 +21,21 @@ export async function readStoredData(files) {
  */
 export function createStateWriter(files, loadedState) {
   const savedDocuments = { ...loadedState }
+  // A failed write can leave a complete temporary file, so the stored content is then unknown. Such
+  // a document is in failedNames, and such a site maps to null.
+  const failedNames = new Set()
   const savedSites = new Map(loadedState.sites.list.map((site) => [site.id, site]))
 
   async function saveDocument(name, value) {
-    if (value === savedDocuments[name]) return
+    if (value === savedDocuments[name] && !failedNames.has(name)) return
+    failedNames.add(name)
     const path = DOCUMENT_PATHS[name]
     await (value ? writeDocument(files, path, value) : removeDocument(files, path))
+    failedNames.delete(name)
     savedDocuments[name] = value
   }
 
   async function saveSite(site) {
-    // A failed write can leave a complete temporary file, which a later deletion must remove.
     savedSites.set(site.id, null)
     await writeSite(files, site)
     savedSites.set(site.id, site)

@@ -136,6 +136,15 @@ describe('a draft', () => {
     expect((await app.relaunch()).select(selectScanDraft).photos).toEqual([photo])
   })
 
+  test('that is discarded after a failed write does not return', async () => {
+    const app = await launchStore()
+    app.dispatch(startScanDraft({ location: DENVER }))
+    app.files.failWhen(({ operation }) => operation === 'move')
+    await app.dispatch(retrySave())
+    await app.dispatch(discardScanDraft())
+    expect((await app.relaunch()).select(selectScanDraft)).toBeNull()
+  })
+
   test("removes a removed photo's file", async () => {
     const app = await launchStore()
     app.dispatch(startScanDraft({ location: DENVER }))
