@@ -28,7 +28,7 @@ export default function OverlaidPhoto({
 
   if (isMissing) return <View style={[FRAME_STYLE, style]}>{fallback}</View>
   return (
-    <View style={[FRAME_STYLE, style]}>
+    <View testID="photo-frame" style={[FRAME_STYLE, style]}>
       <Image
         testID="scan-photo"
         source={{ uri: files.getUri(photo.path) }}

@@ -39,8 +39,8 @@ export default function PhotoViewer({ site, initialPhotoId, onDelete }) {
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false)
   const [missingIds, setMissingIds] = useState([])
   const fullScene = useMemo(
-    () => createOverlayScene({ site, localDate, formatter }),
-    [site, localDate, formatter],
+    () => createOverlayScene({ site, localDate, translate, formatter }),
+    [site, localDate, translate, formatter],
   )
 
   const scene = isOverlayOn ? fullScene : null

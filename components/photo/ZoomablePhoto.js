@@ -1,6 +1,5 @@
 import { Zoomable } from '@likashefqet/react-native-image-zoom'
 import { useEffect, useMemo, useRef } from 'react'
-import { View } from 'react-native'
 import { useFormatter } from '../../hooks/useFormatter'
 import { useTranslation } from '../../hooks/useTranslation'
 import { createPhotoOverlay, fitPhoto } from '../../utils/drawing/photoOverlay'
@@ -38,37 +37,36 @@ export default function ZoomablePhoto({
     else zoomableRef.current?.reset()
   }, [isCurrent, onZoomChange])
 
+  if (isMissing) {
+    return (
+      <EmptyState
+        icon="image-outline"
+        title={translate('photo.missing.title')}
+        body={translate('photo.missing.body')}
+      />
+    )
+  }
   return (
-    <View className="overflow-hidden" style={bounds}>
-      {isMissing ? (
-        <EmptyState
-          icon="image-outline"
-          title={translate('photo.missing.title')}
-          body={translate('photo.missing.body')}
-        />
-      ) : (
-        <Zoomable
-          ref={zoomableRef}
-          isDoubleTapEnabled
-          maxScale={MAX_SCALE}
-          doubleTapScale={DOUBLE_TAP_SCALE}
-          style={CENTERED_STYLE}
-          onPinchStart={() => onZoomChange(true)}
-          onDoubleTap={(zoomType) => onZoomChange(zoomType === 'ZOOM_IN')}
-          onResetAnimationEnd={(isFinished) => isFinished && isCurrent && onZoomChange(false)}
-        >
-          <OverlaidPhoto
-            accessible
-            accessibilityLabel={translate('photo.description', { number, bearing })}
-            accessibilityHint={translate('photo.zoomHint')}
-            allowDownscaling={false}
-            photo={photo}
-            overlay={overlay}
-            style={size}
-            onSettled={onSettled}
-          />
-        </Zoomable>
-      )}
-    </View>
+    <Zoomable
+      ref={zoomableRef}
+      isDoubleTapEnabled
+      maxScale={MAX_SCALE}
+      doubleTapScale={DOUBLE_TAP_SCALE}
+      style={CENTERED_STYLE}
+      onPinchStart={() => onZoomChange(true)}
+      onDoubleTap={(zoomType) => onZoomChange(zoomType === 'ZOOM_IN')}
+      onResetAnimationEnd={(isFinished) => isFinished && isCurrent && onZoomChange(false)}
+    >
+      <OverlaidPhoto
+        accessible
+        accessibilityLabel={translate('photo.description', { number, bearing })}
+        accessibilityHint={translate('photo.zoomHint')}
+        allowDownscaling={false}
+        photo={photo}
+        overlay={overlay}
+        style={size}
+        onSettled={onSettled}
+      />
+    </Zoomable>
   )
 }

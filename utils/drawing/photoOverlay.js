@@ -2,12 +2,12 @@
 
 import { colors } from '../../components/theme'
 import { clamp } from '../angles'
-import { getLocalMinutes } from '../astronomy/localTime'
 import { getSunArcs } from '../astronomy/sunArcs'
 import { projectVector } from '../orientation/projection'
-import { getDirectionVector, getPoseMatrix } from '../orientation/rotation'
-import { createArcGeometry, getApparentDirection } from '../overlay/arcGeometry'
+import { getPoseMatrix } from '../orientation/rotation'
+import { createArcGeometry } from '../overlay/arcGeometry'
 import { projectPolylines } from '../overlay/pathProjection'
+import { createSkyLabels } from '../overlay/skyLabels'
 import { createCeilingGeometry, createSkylineGeometry } from '../overlay/skylineGeometry'
 
 const MIN_LABELLED_WIDTH = 200
@@ -22,13 +22,10 @@ export function fitPhoto(photo, bounds) {
 }
 
 /** The sky geometry that all photos of a site share. */
-export function createOverlayScene({ site, localDate, formatter }) {
+export function createOverlayScene({ site, localDate, translate, formatter }) {
   const { obstruction, timeZone } = site
   const arcs = getSunArcs(site, localDate)
-  const createHourLabel = (tick) => ({
-    vector: getDirectionVector(getApparentDirection(tick)),
-    text: formatter.formatHourLabel(Math.round(getLocalMinutes(tick.date, timeZone) / 60) % 24),
-  })
+  const labels = createSkyLabels(arcs, { timeZone, translate, formatter })
   return {
     skyline: [
       ...createSkylineGeometry(obstruction.horizon).outline,
@@ -39,7 +36,7 @@ export function createOverlayScene({ site, localDate, formatter }) {
       ...createArcGeometry(points, obstruction),
     })),
     // Today's arc is drawn last, and its labels take precedence.
-    hourLabels: [...arcs].reverse().flatMap((arc) => arc.hourTicks.map(createHourLabel)),
+    hourLabels: labels.filter(({ kind }) => kind === 'hour').reverse(),
   }
 }
 

@@ -1,7 +1,7 @@
 // A document is laid out at the size at which it is shown or captured. Capturing a full-size view
 // and resizing it would need a bitmap of over 80 MB on a dense screen.
 
-const UNITLESS_PROPERTIES = ['flex', 'flexGrow', 'flexShrink']
+const UNITLESS_PROPERTIES = ['flex', 'flexGrow', 'flexShrink', 'opacity']
 
 export function isLength(name, value) {
   return typeof value === 'number' && !UNITLESS_PROPERTIES.includes(name)

@@ -7,6 +7,7 @@ const WIDE_CHARACTER_PATTERN = /[MWmw@%\u0400-\uffff]/g
 const CAPITAL_PATTERN = /[A-LN-VX-Z\d\u00c0-\u00de]/g
 const WIDTH_EM = { ordinary: 0.57, capital: 0.76, wide: 1.05, space: 0.33 }
 const BOLD_WIDTH_RATIO = 1.14
+const MIN_FONT_SIZE = 8
 
 function estimateWordWidthEm(word) {
   const wideCount = word.match(WIDE_CHARACTER_PATTERN)?.length ?? 0
@@ -40,6 +41,11 @@ function estimateRowHeight(children, width) {
   return Math.max(0, ...children.map((child) => estimateHeight(child, getWidth(child))))
 }
 
+/** A wrapping row is assumed to hold two children per line. */
+function countRowLines({ flexWrap }, children) {
+  return flexWrap ? Math.ceil(children.length / 2) : 1
+}
+
 export function estimateHeight({ type, style, children, text, font }, width) {
   if (style.height !== undefined) return style.height
   if (type === 'text') {
@@ -51,7 +57,19 @@ export function estimateHeight({ type, style, children, text, font }, width) {
   const innerWidth = width - 2 * padding
   const contentHeight =
     style.flexDirection === 'row'
-      ? estimateRowHeight(children, innerWidth - gapSum)
+      ? countRowLines(style, children) *
+        (estimateRowHeight(children, innerWidth - gapSum) + (style.rowGap ?? 0))
       : gapSum + sumValues(children.map((child) => estimateHeight(child, innerWidth)))
   return borderTopWidth + paddingTop + contentHeight + paddingBottom
+}
+
+/** Reduces the font of a text node, down to MIN_FONT_SIZE, until it fits `maxHeight` at `width`. */
+export function shrinkText(node, { width, maxHeight }) {
+  const { fontSize, lineHeight } = node.style
+  if (fontSize - 1 < MIN_FONT_SIZE || estimateHeight(node, width) <= maxHeight) return node
+  const smallerStyle = {
+    fontSize: fontSize - 1,
+    lineHeight: Math.round((lineHeight * (fontSize - 1)) / fontSize),
+  }
+  return shrinkText({ ...node, style: { ...node.style, ...smallerStyle } }, { width, maxHeight })
 }

@@ -25,9 +25,7 @@ export function createMonthlyCsv({ site, report, translate, formatter }) {
     solarAccess: formatCell(report.monthlySolarAccessPct[monthIndex], 1),
     sunHoursPerDay: formatCell(report.sunHoursPerDay[monthIndex], 1),
     sunHoursPerMonth: formatCell(report.sunHoursPerMonth[monthIndex], 0),
-    weather: translate(
-      site.clearSky ? 'export.document.clearSky' : 'export.document.typicalWeather',
-    ),
+    weather: translate(site.clearSky ? 'report.clearSky' : 'report.typicalWeather'),
     unscannedSunPath: formatCell(report.unscannedSunPathPct, 0),
   }))
   const table = [Object.keys(rows[0]).map(translateHeader), ...rows.map(Object.values)]

@@ -10,7 +10,7 @@ import {
   limitLineBreaks,
 } from './documentNodes'
 import { estimateHeight } from './heightEstimate'
-import { createPhotoGrid, createSkySection } from './skySections'
+import { createPhotoGrid, createSkySection, createSunHoursChart } from './skySections'
 import {
   createCoverageNotice,
   createLetterhead,
@@ -25,21 +25,31 @@ const PAGE_PADDING = 42
 // A page as tall as its paper can spill onto a blank sheet, so it ends inside the bottom margin.
 const BOTTOM_CLEARANCE = 24
 const PADDING_BOTTOM = 10
-const SECTION_GAPS = [20, 14, 8]
+const SECTION_GAPS = [26, 20, 14, 8]
+const SKY_PAGE_GAP = 16
 const MIN_CHART_HEIGHT = 70
-const PREFERRED_CHART_HEIGHT = 170
+const PREFERRED_CHART_HEIGHT = 190
 const MAX_CHART_HEIGHT = 260
 
 function createFooter({ site, isPaged, translate }, pageNumber) {
   const pageLabel = translate('export.document.page', { number: pageNumber, total: PAGE_COUNT })
-  return createRow({ ...HAIRLINE_ABOVE, paddingTop: 6, gap: 20, marginTop: 'auto' }, [
-    createText(
-      'caption',
-      translate('export.document.footer', { name: limitLineBreaks(site.name, 1) }),
-      { flex: 6 },
-    ),
-    isPaged && createText('caption', pageLabel, { flex: 1, textAlign: 'right' }),
-  ])
+  return createRow(
+    {
+      ...HAIRLINE_ABOVE,
+      paddingTop: 6,
+      paddingBottom: isPaged ? 0 : BOTTOM_CLEARANCE,
+      gap: 20,
+      marginTop: 'auto',
+    },
+    [
+      createText(
+        'caption',
+        translate('export.document.footer', { name: limitLineBreaks(site.name, 1) }),
+        { flex: 6 },
+      ),
+      isPaged && createText('caption', pageLabel, { flex: 1, textAlign: 'right' }),
+    ],
+  )
 }
 
 function createPage(gap, sections) {
@@ -84,14 +94,17 @@ function createYieldPage(context, getFreeHeight) {
 function createSkyPage(context, getFreeHeight) {
   const { site, translate } = context
   const skySection = createSkySection(context)
-  const layOutPage = (photoGrid) =>
-    createPage(SECTION_GAPS[1], [
+  const [titleName, createContent] =
+    site.photos.length > 0
+      ? ['photosTitle', createPhotoGrid]
+      : ['sunHoursTitle', createSunHoursChart]
+  const layOutPage = (content) =>
+    createPage(SKY_PAGE_GAP, [
       skySection,
-      photoGrid && createSection(translate('export.document.photosTitle'), [photoGrid]),
+      createSection(translate(`export.document.${titleName}`), [content]),
       createFooter(context, 2),
     ])
-  if (site.photos.length === 0) return layOutPage(null)
-  return layOutPage(createPhotoGrid(context, getFreeHeight(layOutPage(createColumn({}, [])))))
+  return layOutPage(createContent(context, getFreeHeight(layOutPage(createColumn({}, [])))))
 }
 
 /**

@@ -5,6 +5,7 @@ import { createRange } from '../arrays'
 import { createOverlayScene, createPhotoOverlay, fitPhoto } from '../drawing/photoOverlay'
 import { createSkyDiagram } from '../drawing/skyDiagram'
 import { listSkyLegendItems } from '../drawing/skyLegend'
+import { createSunHoursGrid, PARTIAL_SUN_OPACITY } from '../drawing/sunHoursGrid'
 import {
   createColumn,
   createDrawingNode,
@@ -15,53 +16,74 @@ import {
 } from './documentNodes'
 import { createLegendItem } from './yieldSections'
 
-const DIAGRAM_SIZES = { withPhotos: 350, withNotes: 480, alone: 600 }
+const DIAGRAM_SIZE = 370
+const MAX_SUN_HOURS_HEIGHT = 400
+const SUN_HOURS_LEGEND_HEIGHT = 40
 const MAX_NOTES_LINE_COUNT = 8
 const PHOTO_GAP = 10
 const CAPTION_HEIGHT = 17
 
-/** On paper "Today" is the date of the report. */
-function createLegend({ site, localDate, translate, formatter }) {
-  const items = listSkyLegendItems(site.obstruction, translate).map((item) =>
+function createLegend(items) {
+  return createRow({ columnGap: 14, rowGap: 4, flexWrap: 'wrap' }, items.map(createLegendItem))
+}
+
+export function createSkySection({ site, report, localDate, translate, formatter }) {
+  const notes = limitLineBreaks(site.notes, MAX_NOTES_LINE_COUNT)
+  const diagram = createSkyDiagram({
+    site,
+    localDate,
+    size: DIAGRAM_SIZE,
+    palette: printColors,
+    formatter,
+  })
+  const coverage = formatter.formatPercent(report.coveragePct)
+  // On paper, "Today" is the date of the report.
+  const legendItems = listSkyLegendItems(site.obstruction, translate).map((item) =>
     item.colorKey === 'todayArc'
       ? { ...item, label: formatter.formatDate(localDate, 'dayMonth') }
       : item,
   )
-  const itemsPerRow = site.photos.length > 0 ? 3 : items.length
-  return createColumn(
-    { gap: 4 },
-    createRange(Math.ceil(items.length / itemsPerRow)).map((rowIndex) =>
-      createRow(
-        { columnGap: 14, flexWrap: 'wrap' },
-        items.slice(rowIndex * itemsPerRow, (rowIndex + 1) * itemsPerRow).map(createLegendItem),
-      ),
-    ),
-  )
+  return createRow({ gap: 20, alignItems: 'center' }, [
+    createDrawingNode(diagram),
+    createColumn({ gap: 16, flex: 1 }, [
+      createSection(translate('export.document.skyTitle'), [
+        createText('caption', translate('export.document.skyExplanation', { coverage })),
+        createLegend(legendItems),
+      ]),
+      notes &&
+        createSection(translate('export.document.notesTitle'), [
+          createText('body', notes, { fontSize: 10 }),
+        ]),
+    ]),
+  ])
 }
 
-/** The diagram stands beside its text when photos follow, and fills the page otherwise. */
-export function createSkySection(context) {
-  const { site, report, localDate, translate, formatter } = context
-  const notes = limitLineBreaks(site.notes, MAX_NOTES_LINE_COUNT)
-  const hasPhotos = site.photos.length > 0
-  const size = DIAGRAM_SIZES[hasPhotos ? 'withPhotos' : notes ? 'withNotes' : 'alone']
-  const diagram = createDrawingNode(
-    createSkyDiagram({ site, localDate, size, palette: printColors, formatter }),
-  )
-  const coverage = formatter.formatPercent(report.coveragePct)
-  const explanation = createColumn({ gap: 16, ...(hasPhotos && { flex: 1 }) }, [
-    createSection(translate('export.document.skyTitle'), [
-      createText('caption', translate('export.document.skyExplanation', { coverage })),
-      createLegend(context),
-    ]),
-    notes &&
-      createSection(translate('export.document.notesTitle'), [
-        createText('body', notes, { fontSize: 10 }),
-      ]),
+/** Fills the page of a site without photos. */
+export function createSunHoursChart(
+  { site, localDate, contentWidth, translate, formatter },
+  maxHeight,
+) {
+  const size = {
+    width: contentWidth,
+    height: Math.min(MAX_SUN_HOURS_HEIGHT, maxHeight - SUN_HOURS_LEGEND_HEIGHT),
+  }
+  const legendItems = [
+    { label: translate('report.light.sun'), colorKey: 'accent', style: 'fill' },
+    {
+      label: translate('report.light.partial'),
+      colorKey: 'accent',
+      style: 'fill',
+      opacity: PARTIAL_SUN_OPACITY,
+    },
+    { label: translate('report.light.shade'), colorKey: 'raised', style: 'fill' },
+  ]
+  return createColumn({ gap: 6 }, [
+    createDrawingNode(
+      createSunHoursGrid({ site, localDate, ...size, palette: printColors, formatter }),
+    ),
+    createLegend(legendItems),
+    createText('caption', translate('report.gridCaption')),
   ])
-  return hasPhotos
-    ? createRow({ gap: 20, alignItems: 'center' }, [diagram, explanation])
-    : createColumn({ gap: 16 }, [createRow({ justifyContent: 'center' }, [diagram]), explanation])
 }
 
 /** The number of columns that shows the photos largest, and the bounds of one photo. */
@@ -81,7 +103,7 @@ function findPhotoGrid(photos, width, height) {
 
 export function createPhotoGrid({ site, localDate, contentWidth, translate, formatter }, height) {
   const { columnCount, rowCount, bounds } = findPhotoGrid(site.photos, contentWidth, height)
-  const scene = createOverlayScene({ site, localDate, formatter })
+  const scene = createOverlayScene({ site, localDate, translate, formatter })
   const cells = site.photos.map((photo, photoIndex) => {
     const size = fitPhoto(photo, bounds)
     return createColumn({ gap: 3, width: size.width }, [
@@ -89,7 +111,7 @@ export function createPhotoGrid({ site, localDate, contentWidth, translate, form
         type: 'photo',
         photo,
         overlay: createPhotoOverlay({ scene, photo, size }),
-        missingText: createText('caption', translate('photo.missing.title'), {
+        missingText: createText('caption', translate('report.photos.missing'), {
           textAlign: 'center',
         }),
         style: { ...size, borderRadius: 6, backgroundColor: printColors.control },

@@ -1,21 +1,30 @@
 // The top of page 1: who the report is from and for, the headline figures and their caveats.
 
 import { printColors } from '../../components/theme'
+import { sumValues } from '../arrays'
+import { describeCoverage } from '../format/reportText'
 import { createColumn, createRow, createText, limitLineBreaks } from './documentNodes'
+import { shrinkText } from './heightEstimate'
 
 const APP_NAME = 'Sunsill'
-const LONG_NAME_LENGTH = 28
+const DETAIL_GAP = 16
+const MAX_HEIGHTS = { companyName: 30, contact: 36, name: 36, detail: 50 }
 const LONG_FIGURE_LENGTH = 10
 
-export function createLetterhead({ settings, localDate, translate, formatter }) {
+export function createLetterhead({ settings, localDate, contentWidth, translate, formatter }) {
   const companyName = limitLineBreaks(settings.companyName, 1)
   const contact = limitLineBreaks(settings.companyContact, 2)
+  const width = 0.72 * contentWidth
   const alignRight = { textAlign: 'right' }
   return createColumn({ gap: 8 }, [
     createRow({ gap: 20 }, [
-      createColumn({ flex: 3 }, [
-        createText('heading', companyName || APP_NAME),
-        contact && createText('caption', contact),
+      createColumn({ width }, [
+        shrinkText(createText('heading', companyName || APP_NAME), {
+          width,
+          maxHeight: MAX_HEIGHTS.companyName,
+        }),
+        contact &&
+          shrinkText(createText('caption', contact), { width, maxHeight: MAX_HEIGHTS.contact }),
       ]),
       createColumn({ flex: 1 }, [
         createText('heading', translate('export.document.title'), alignRight),
@@ -26,7 +35,13 @@ export function createLetterhead({ settings, localDate, translate, formatter }) 
   ])
 }
 
-export function createSiteHeading({ site, shouldIncludeCoordinates, translate, formatter }) {
+export function createSiteHeading({
+  site,
+  shouldIncludeCoordinates,
+  contentWidth,
+  translate,
+  formatter,
+}) {
   const position = [
     formatter.formatCoordinates(site),
     site.elevationM !== null && formatter.formatMeters(site.elevationM),
@@ -40,19 +55,18 @@ export function createSiteHeading({ site, shouldIncludeCoordinates, translate, f
       flex: 1,
     },
   ].filter(({ value }) => value)
-  const name = limitLineBreaks(site.name, 1)
+  const flexSum = sumValues(details.map(({ flex }) => flex))
+  const detailColumns = details.map(({ name, value, flex }) => {
+    const width = ((contentWidth - DETAIL_GAP * (details.length - 1)) * flex) / flexSum
+    return createColumn({ width }, [
+      createText('caption', translate(`export.document.${name}`)),
+      shrinkText(createText('body', value), { width, maxHeight: MAX_HEIGHTS.detail }),
+    ])
+  })
+  const title = createText('title', limitLineBreaks(site.name, 1))
   return createColumn({ gap: 4 }, [
-    createText('title', name, name.length > LONG_NAME_LENGTH && { fontSize: 19 }),
-    details.length > 0 &&
-      createRow(
-        { gap: 16 },
-        details.map(({ name: detailName, value, flex }) =>
-          createColumn({ flex }, [
-            createText('caption', translate(`export.document.${detailName}`)),
-            createText('body', value),
-          ]),
-        ),
-      ),
+    shrinkText(title, { width: contentWidth, maxHeight: MAX_HEIGHTS.name }),
+    details.length > 0 && createRow({ gap: DETAIL_GAP }, detailColumns),
   ])
 }
 
@@ -107,18 +121,11 @@ export function createSummary({ site, report, translate, formatter }) {
 
 /** Null when the skyline is mapped well enough to need no caveat. */
 export function createCoverageNotice({ report, translate, formatter }) {
-  const { isUnscanned, isPartlyMapped, isUpperBound } = report
-  if (!isUnscanned && !isPartlyMapped && !isUpperBound) return null
-  const values = {
-    coverage: formatter.formatPercent(report.coveragePct),
-    unscanned: formatter.formatPercent(report.unscannedSunPathPct),
-  }
-  const [titleName, bodyName] = isUnscanned
-    ? ['unscannedTitle', 'unscannedBody']
-    : ['partlyMappedTitle', isUpperBound ? 'upperBoundBody' : 'partlyMappedBody']
+  const notice = describeCoverage(report, translate, formatter)
+  if (!notice) return null
   const style = { color: printColors.warning }
   return createColumn({ padding: 9, borderRadius: 8, backgroundColor: printColors.warningTint }, [
-    createText('strong', translate(`export.document.${titleName}`), style),
-    createText('caption', translate(`export.document.${bodyName}`, values), style),
+    createText('strong', notice.title, style),
+    createText('caption', notice.body, style),
   ])
 }

@@ -31,7 +31,9 @@ const METRIC_NAMES = ['solarAccess', 'tof', 'tsrf']
 
 export function createLegendItem(item) {
   return createRow({ gap: 6, alignItems: 'center' }, [
-    createDrawingNode(createLegendSwatch(item, printColors)),
+    createColumn({ opacity: item.opacity ?? 1 }, [
+      createDrawingNode(createLegendSwatch(item, printColors)),
+    ]),
     createText('caption', item.label, { flexShrink: 1 }),
   ])
 }

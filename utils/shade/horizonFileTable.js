@@ -1,71 +1,17 @@
-// Finds the azimuth and elevation columns of a delimited horizon file, and reads its points.
+// Reads the points of a delimited horizon file.
 
+import { findNamedColumns, findTypicalRow, listNumberIndexes } from './horizonFileColumns'
 import { HorizonFileError } from './horizonFileError'
 import { parseAngleCell, splitHorizonRows } from './horizonFileRows'
 
-// In order of preference: SunEye has two azimuth columns and several elevation columns.
-const COMPASS_HEADER_PATTERN = /compass/i
-const AZIMUTH_HEADER_PATTERNS = [
-  COMPASS_HEADER_PATTERN,
-  /a[zc][iy]mut|^az\b|^a(_hor)?$|heading|bearing|direction/i,
-]
-const ELEVATION_HEADER_PATTERNS = [
-  /^h_hor$|average.elevation/i,
-  /[eé]l[eé]v|^el\b|^alt|height|^h$|h(ö|oe)he|hauteur|hoogte/i,
-]
 // A mistyped number, or what a spreadsheet or a script writes for a missing one.
 const BROKEN_VALUE_PATTERN =
   /^(?:(?:approx|about|ca)\.? ?)?[(<>~≈ +-]*\d[\d.,]*[a-z]?[\d.,]*[)*?-]?$|^(?:n\/?a|nan|null|none|-?inf|#.*)$/i
 const SUNEYE_COLUMNS = { azimuthIndex: 0, elevationIndex: 2, azimuthOrigin: 'north' }
 
-function listNumberIndexes(row) {
-  return row.values.flatMap((value, index) => (value === null ? [] : [index]))
-}
-
-/** The first numeric row of the most common layout. */
-function findTypicalRow(numericRows) {
-  const layouts = numericRows.map((row) => listNumberIndexes(row).join())
-  const counts = new Map()
-  layouts.forEach((layout) => counts.set(layout, (counts.get(layout) ?? 0) + 1))
-  const maxCount = Math.max(...counts.values())
-  return numericRows[layouts.findIndex((layout) => counts.get(layout) === maxCount)]
-}
-
-function findHeaderIndex(cells, patterns, excludedIndex) {
-  return patterns
-    .map((pattern) =>
-      cells.findIndex((cell, index) => index !== excludedIndex && pattern.test(cell)),
-    )
-    .find((index) => index !== -1)
-}
-
-/** The columns that a header row names, when the data has numbers in them. */
-function readHeader({ cells, lineNumber }, typicalRow) {
-  const azimuthIndex = findHeaderIndex(cells, AZIMUTH_HEADER_PATTERNS)
-  const elevationIndex = findHeaderIndex(cells, ELEVATION_HEADER_PATTERNS, azimuthIndex)
-  const numberIndexes = listNumberIndexes(typicalRow)
-  const isValid =
-    [azimuthIndex, elevationIndex].every((index) => numberIndexes.includes(index)) &&
-    numberIndexes.every((index) => index < cells.length)
-  if (!isValid) return null
-  const columns = { azimuthIndex, elevationIndex, headerLineNumber: lineNumber }
-  if (/^h_hor$/i.test(cells[elevationIndex])) return { ...columns, azimuthOrigin: 'south' }
-  if (COMPASS_HEADER_PATTERN.test(cells[azimuthIndex]))
-    return { ...columns, azimuthOrigin: 'north' }
-  return columns
-}
-
 function createColumnCountError({ lineNumber, text }) {
   const description = `expected one azimuth and one elevation, found "${text}"`
   return new HorizonFileError('unexpectedColumns', description, { lineNumber, value: text })
-}
-
-function findNamedColumns(rows, typicalRow) {
-  return rows
-    .filter((row) => !row.isNumeric && row.lineNumber < typicalRow.lineNumber)
-    .map((row) => readHeader(row, typicalRow))
-    .filter(Boolean)
-    .pop()
 }
 
 function findUnnamedColumns(typicalRow) {
@@ -76,18 +22,17 @@ function findUnnamedColumns(typicalRow) {
     : { azimuthIndex: null, elevationIndex: numberIndexes[0] }
 }
 
-function readCell({ cells, lineNumber, text }, index) {
-  const value = parseAngleCell(cells[index] ?? '')
-  if (value !== null) return value
-  throw cells[index]
-    ? new HorizonFileError('invalidNumber', `"${cells[index]}" is not a number`, {
-        lineNumber,
-        value: cells[index],
-      })
-    : new HorizonFileError('missingValue', `column ${index + 1} is empty in "${text}"`, {
-        lineNumber,
-        value: text,
-      })
+function createMissingValueError({ lineNumber, text }) {
+  const description = `a value is missing in "${text}"`
+  return new HorizonFileError('missingValue', description, { lineNumber, value: text })
+}
+
+function readCell(row, index) {
+  const { cells, values, lineNumber } = row
+  if (!cells[index]) throw createMissingValueError(row)
+  if (values[index] !== null) return values[index]
+  const description = `"${cells[index]}" is not a number`
+  throw new HorizonFileError('invalidNumber', description, { lineNumber, value: cells[index] })
 }
 
 /**
@@ -112,13 +57,16 @@ function readRows(rows, typicalRow, columns) {
   )
   const firstIndex = isCompleteByIndex.indexOf(true)
   const lastIndex = isCompleteByIndex.lastIndexOf(true)
-  const maxNumberCount = listNumberIndexes(typicalRow).length
+  const numberIndexes = listNumberIndexes(typicalRow)
   return bodyRows
     .filter((row, index) =>
       isDataRow(row, columnIndexes, index >= firstIndex && index <= lastIndex),
     )
     .map((row) => {
-      if (listNumberIndexes(row).length > maxNumberCount) throw createColumnCountError(row)
+      if (listNumberIndexes(row).length > numberIndexes.length) throw createColumnCountError(row)
+      // Repeated tabs and spaces count as one, so an empty cell shifts those after it.
+      if (row.isNumeric && row.cells.length <= numberIndexes.at(-1))
+        throw createMissingValueError(row)
       return {
         lineNumber: row.lineNumber,
         azimuthDeg: azimuthIndex === null ? null : readCell(row, azimuthIndex),

@@ -171,6 +171,7 @@ describe('errors', () => {
     ['5\n#N/A\n8\n9', { code: 'invalidNumber', lineNumber: 2, value: '#N/A' }],
     ['5\ntree\n8\n9', { code: 'invalidNumber', lineNumber: 2, value: 'tree' }],
     ['0;5\n\n90;\n270;8', { code: 'missingValue', lineNumber: 3, value: '90;' }],
+    ['A\tH_hor\tA_sun\n-90\t5\t1\n0\t\t2\n90\t8\t3', { code: 'missingValue', lineNumber: 3 }],
     ['5,,8,9', { code: 'missingValue', lineNumber: 1 }],
     ['0,5\n97,5,30\n270,8', { code: 'unexpectedColumns', lineNumber: 2, value: '97,5,30' }],
     ['1 0 5\n2 90 30\n3 270 8', { code: 'unexpectedColumns', lineNumber: 1 }],
