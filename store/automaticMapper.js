@@ -38,14 +38,14 @@ export function createAutomaticMapper({
     return {}
   }
 
-  async function captureAndAnalyze(run, startPose) {
+  async function captureAndAnalyze(run, earlierPose, startPose) {
     let endPose = null
     const { jpegBytes } = await camera.captureFrame({
       onCaptured: () => {
         endPose = getPose()
       },
     })
-    const pose = endPose && getExposurePose(startPose, endPose)
+    const pose = endPose && getExposurePose(earlierPose, startPose, endPose)
     if (!pose) return { rejection: 'moved' }
     return analyzeFrame(run, {
       jpegBytes,
@@ -62,7 +62,7 @@ export function createAutomaticMapper({
     if (run !== currentRun || !earlierPose || !pose) return {}
     if (isRolled(pose)) return { rejection: 'rolled' }
     if (!isSteady(earlierPose, pose)) return { rejection: 'moved' }
-    return captureAndAnalyze(run, pose).catch(() => ({ rejection: 'captureFailed' }))
+    return captureAndAnalyze(run, earlierPose, pose).catch(() => ({ rejection: 'captureFailed' }))
   }
 
   async function runLoop(run) {

@@ -4,8 +4,8 @@ const REACTION_TIME_MS = 400
 const ACCELERATION_TIME_CONSTANT_MS = 250
 /** Degrees a second of [turn, tilt] for each action of the guidance. */
 const ACTION_RATES = {
-  turnLeft: [-14, 0],
-  turnRight: [14, 0],
+  turnLeft: [-12, 0],
+  turnRight: [12, 0],
   tiltUp: [0, 14],
   tiltDown: [0, -14],
   hold: [0, 0],

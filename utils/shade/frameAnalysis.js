@@ -19,7 +19,7 @@ function decodeFrame(jpegBytes) {
 export function* analyzeFrameInSteps({ jpegBytes, pose, focalLength35Mm, sunDirection }) {
   const image = decodeFrame(jpegBytes)
   yield
-  if (isFrameTooDark(image)) return { rejection: 'tooDark' }
+  if (isFrameTooDark(image, sunDirection)) return { rejection: 'tooDark' }
   if (isFrameBlurred(image)) return { rejection: 'blurred' }
 
   const viewport = createViewport(image, focalLength35Mm)

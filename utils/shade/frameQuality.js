@@ -2,6 +2,9 @@ const SAMPLE_STRIDE_PX = 3
 /** A daylight frame has at least this share of pixels above this level, even under trees. */
 const MIN_BRIGHT_SHARE = 0.05
 const BRIGHT_LEVEL = 72
+/** After civil dusk, lamps and the glow of a town light a small part of a frame. */
+const MIN_BRIGHT_SHARE_AT_NIGHT = 0.25
+const NIGHT_SUN_ELEVATION_DEG = -6
 
 /** An edge is a change of at least MIN_EDGE_CONTRAST levels over 4 pixels. */
 const MIN_EDGE_CONTRAST = 40
@@ -9,14 +12,15 @@ const MIN_EDGE_COUNT = 20
 /** The steepest pixel step makes up all of a sharp edge, and a quarter of an even ramp. */
 const MIN_SHARPNESS = 0.36
 
-export function isFrameTooDark({ data }) {
+export function isFrameTooDark({ data }, sunDirection) {
   let brightCount = 0
   let sampleCount = 0
   for (let offset = 0; offset < data.length; offset += 4 * SAMPLE_STRIDE_PX ** 2) {
     if (data[offset + 1] > BRIGHT_LEVEL || data[offset + 2] > BRIGHT_LEVEL) brightCount++
     sampleCount++
   }
-  return brightCount < MIN_BRIGHT_SHARE * sampleCount
+  const isNight = sunDirection?.elevationDeg < NIGHT_SUN_ELEVATION_DEG
+  return brightCount < (isNight ? MIN_BRIGHT_SHARE_AT_NIGHT : MIN_BRIGHT_SHARE) * sampleCount
 }
 
 function getSteepestStep(data, offset, stride) {

@@ -1,6 +1,7 @@
 import { clamp, getAzimuthDifference } from '../angles'
 import { getSunPathWeights, getUnscannedSunPathPct } from '../yield/sunPathCoverage'
 import { AZIMUTH_COUNT, getAzimuthIndex, isMeasured } from './obstruction'
+import { findNextMissingAzimuth, getStretchCenter } from './scanRoute'
 
 const COMPLETE_COVERAGE_PCT = 99.5
 /** A target this close to the camera's azimuth is inside the narrowest frame, 34° wide. */
@@ -21,6 +22,10 @@ function findNearestAzimuth(azimuthDeg, isMatch) {
     if (isMatch(counterclockwiseIndex)) return counterclockwiseIndex
   }
   return null
+}
+
+function hasBound({ lowerBounds, upperBounds }, index) {
+  return lowerBounds[index] !== null || upperBounds[index] !== null
 }
 
 /** Aims past a bound, or else at the height of the nearest known skyline. */
@@ -52,7 +57,7 @@ function chooseAction(pose, target) {
 }
 
 /**
- * What the user should do next to map the nearest unmapped part of the year's sun path. The action
+ * What the user should do next to map the unmapped part of the year's sun path. The action
  * stays 'done' while the user goes on to map the rest of the horizon.
  */
 export function getScanGuidance({ lat, pose, ...skyline }) {
@@ -63,11 +68,14 @@ export function getScanGuidance({ lat, pose, ...skyline }) {
   if (!pose) return { action: 'hold', target: null, missingPart: null, sunPathCoveragePct }
 
   const weights = getSunPathWeights(lat)
-  const azimuthDeg = findNearestAzimuth(
-    pose.azimuthDeg,
-    (index) => weights[index] > 0 && !isMeasured(skyline.horizon[index]),
+  const isMissing = (index) => weights[index] > 0 && !isMeasured(skyline.horizon[index])
+  const missingIndex = findNextMissingAzimuth(pose.azimuthDeg, isMissing)
+  const isBounded = hasBound(skyline, missingIndex)
+  const azimuthDeg = getStretchCenter(
+    missingIndex,
+    (index) => isMissing(index) && hasBound(skyline, index) === isBounded,
   )
-  const target = { azimuthDeg, elevationDeg: getTargetElevation(skyline, azimuthDeg) }
+  const target = { azimuthDeg, elevationDeg: getTargetElevation(skyline, missingIndex) }
   return {
     action: chooseAction(pose, target),
     target,

@@ -19,7 +19,7 @@ const OPEN_ELEVATION_DEG = 1
 /** Narrower gaps, such as a pole that leaves the frame, are not worth sending the user back. */
 const MAX_GAP_WIDTH = 3
 
-function hasSkyline({ topDeg, skylineDeg, bottomDeg }) {
+export function hasSkyline({ topDeg, skylineDeg, bottomDeg }) {
   return skylineDeg < topDeg && skylineDeg > bottomDeg
 }
 
@@ -56,7 +56,7 @@ function averageInliers(votes, centerDeg) {
 }
 
 /** One of { elevationDeg }, { lowerBoundDeg } and { upperBoundDeg }, or {} without votes. */
-function resolveAzimuth(votes) {
+export function resolveAzimuth(votes) {
   if (votes.length === 0) return {}
   const obstructionDeg = findHighestObstruction(votes)
   if (obstructionDeg === null) {

@@ -2,6 +2,7 @@
 // (see skylineProjection.js). Every function returns a new value, so undo can keep the old one.
 
 import { createRange } from '../arrays'
+import { registerFrame } from './frameRegistration'
 import { AZIMUTH_COUNT, getAzimuthIndex } from './obstruction'
 
 export const MAX_VOTES_PER_AZIMUTH = 9
@@ -23,15 +24,24 @@ function dropRedundantVote(azimuthVotes) {
   return azimuthVotes.filter((_vote, index) => index !== droppedIndex)
 }
 
+function raiseVote({ topDeg, skylineDeg, bottomDeg, weight }, pitchDeg) {
+  return {
+    topDeg: topDeg + pitchDeg,
+    skylineDeg: skylineDeg + pitchDeg,
+    bottomDeg: bottomDeg + pitchDeg,
+    weight,
+  }
+}
+
+/** Aligns a frame with the skyline mapped so far, and adds its votes. */
 export function addObservation(votes, observation) {
+  const { shiftDeg, pitchDeg } = registerFrame(observation.votes, votes.byAzimuth)
   const byAzimuth = [...votes.byAzimuth]
-  for (const { azimuthIndex, topDeg, skylineDeg, bottomDeg, weight } of observation.votes) {
-    const previousVotes = byAzimuth[azimuthIndex]
-    const keptVotes =
-      previousVotes.length < MAX_VOTES_PER_AZIMUTH
-        ? previousVotes
-        : dropRedundantVote(previousVotes)
-    byAzimuth[azimuthIndex] = [...keptVotes, { topDeg, skylineDeg, bottomDeg, weight }]
+  for (const vote of observation.votes) {
+    const index = getAzimuthIndex(vote.azimuthIndex + shiftDeg)
+    const isFull = byAzimuth[index].length >= MAX_VOTES_PER_AZIMUTH
+    const keptVotes = isFull ? dropRedundantVote(byAzimuth[index]) : byAzimuth[index]
+    byAzimuth[index] = [...keptVotes, raiseVote(vote, pitchDeg)]
   }
   return { ...votes, byAzimuth }
 }
@@ -45,12 +55,7 @@ export function rotateVotes(votes, headingDeg, pitchDeg) {
   const shift = Math.round(totalHeadingDeg)
   return {
     byAzimuth: createRange(AZIMUTH_COUNT).map((index) =>
-      votes.byAzimuth[getAzimuthIndex(index - shift)].map((vote) => ({
-        topDeg: vote.topDeg + pitchDeg,
-        skylineDeg: vote.skylineDeg + pitchDeg,
-        bottomDeg: vote.bottomDeg + pitchDeg,
-        weight: vote.weight,
-      })),
+      votes.byAzimuth[getAzimuthIndex(index - shift)].map((vote) => raiseVote(vote, pitchDeg)),
     ),
     headingRemainderDeg: totalHeadingDeg - shift,
   }

@@ -3,6 +3,7 @@
 
 import { getAzimuthDifference, normalizeAzimuth } from '../angles'
 import { getSeparationDeg } from '../orientation/rotation'
+import { SENSOR_TIME_CONSTANT_MS } from '../orientation/smoothing'
 
 export const STEADINESS_WINDOW_MS = 250
 
@@ -24,16 +25,23 @@ export function isSteady(earlierPose, pose) {
   return turnRate <= MAX_TURN_RATE_DEG_PER_SECOND
 }
 
-/** The pose to attribute to a frame, or null when the phone moved too far during its capture. */
-export function getExposurePose(startPose, endPose) {
+/**
+ * The pose to attribute to a frame, or null when the phone moved too far during its capture.
+ * `earlierPose` precedes `startPose` by STEADINESS_WINDOW_MS, and gives the rate of turn.
+ */
+export function getExposurePose(earlierPose, startPose, endPose) {
   const hasMoved =
     getSeparationDeg(startPose, endPose) > MAX_CAPTURE_MOVEMENT_DEG ||
     Math.abs(endPose.elevationDeg - startPose.elevationDeg) > MAX_CAPTURE_TILT_DEG ||
     Math.abs(endPose.rollDeg - startPose.rollDeg) > MAX_CAPTURE_MOVEMENT_DEG
   if (hasMoved) return null
   const turnDeg = getAzimuthDifference(endPose.azimuthDeg, startPose.azimuthDeg)
+  // In a steady turn the smoothed pose trails the phone by the filter's time constant.
+  const lagDeg =
+    (getAzimuthDifference(startPose.azimuthDeg, earlierPose.azimuthDeg) * SENSOR_TIME_CONSTANT_MS) /
+    STEADINESS_WINDOW_MS
   return {
-    azimuthDeg: normalizeAzimuth(startPose.azimuthDeg + turnDeg / 2),
+    azimuthDeg: normalizeAzimuth(startPose.azimuthDeg + turnDeg / 2 + lagDeg),
     elevationDeg: (startPose.elevationDeg + endPose.elevationDeg) / 2,
     rollDeg: (startPose.rollDeg + endPose.rollDeg) / 2,
   }

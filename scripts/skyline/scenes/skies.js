@@ -80,9 +80,9 @@ const DIM_WEATHER_NAMES = ['storm', 'sunset', 'dusk']
 /** The colours of the sky, and how brightly the obstructions are lit. */
 export function createLighting(random, weatherName = random.pickItem(WEATHER_NAMES)) {
   const tint = jitterColor(random, [1, 1, 1], 0.015)
-  const exposure = random.getUniform(0.85, 1.12)
+  const exposure = random.getUniform(0.82, 1.2)
   const [zenith, horizon, cloud, cloudShade] = PALETTES[weatherName].map((color) =>
-    jitterColor(random, color, 0.012).map((value, channel) => value * tint[channel] * exposure),
+    jitterColor(random, color, 0.018).map((value, channel) => value * tint[channel] * exposure),
   )
   const isSunny = /blue/i.test(weatherName)
   const maxGain = isSunny
@@ -97,7 +97,7 @@ export function createLighting(random, weatherName = random.pickItem(WEATHER_NAM
 function createCloudLayer(random, { lighting, horizonY, canvas, unit }) {
   const shape = createNoise(
     random,
-    random.getLogUniform(0.12, 0.7) * unit,
+    random.getLogUniform(0.06, 0.7) * unit,
     random.getLogUniform(1, 3.5),
   )
   const shading = createNoise(random, random.getLogUniform(0.15, 0.6) * unit, 1.8)
@@ -121,13 +121,28 @@ function createCloudLayer(random, { lighting, horizonY, canvas, unit }) {
   }
 }
 
+/** Haze near the horizon, which may be paler than the sky or, with dust, darker and warmer. */
+function createHazeBand(random, { lighting, horizonY, unit }) {
+  const tint = random.pickItem([
+    [1, 1, 1],
+    [1, 1, 1],
+    [0.86, 0.86, 0.88],
+    [0.9, 0.82, 0.78],
+    [1.05, 0.96, 0.9],
+  ])
+  const hazeColor = lighting.horizon.map((value, channel) => value * tint[channel])
+  const thickness = random.getLogUniform(0.04, 0.2) * unit
+  return (_x, y, color) => blendColor(color, hazeColor, 0.9 * Math.exp((y - horizonY) / thickness))
+}
+
 function createGradientShader(random, { lighting, horizonY, canvas, unit }) {
   const falloff = random.getLogUniform(0.15, 0.9) * unit
   const sideGradient = random.getNormal() * 0.18
-  const cloudCount = random.pickItem([0, 0, 1, 1, 1, 2])
+  const cloudCount = random.pickItem([0, 0, 1, 1, 1, 2, 2])
   const layers = Array.from({ length: cloudCount }, () =>
     createCloudLayer(random, { lighting, horizonY, canvas, unit }),
   )
+  layers.push(createHazeBand(random, { lighting, horizonY, unit }))
   return (x, y, color) => {
     const height = Math.max(0, horizonY - y)
     setColor(color, lighting.zenith)
@@ -136,8 +151,7 @@ function createGradientShader(random, { lighting, horizonY, canvas, unit }) {
       lighting.horizon,
       Math.exp(-height / falloff) + sideGradient * (x / canvas.width - 0.5),
     )
-    for (const addClouds of layers) addClouds(x, y, color)
-    blendColor(color, lighting.horizon, 0.7 - height / (0.08 * unit))
+    for (const addLayer of layers) addLayer(x, y, color)
   }
 }
 

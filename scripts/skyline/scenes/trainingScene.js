@@ -51,9 +51,9 @@ function paintScene(random, canvas) {
     unit: ANALYSIS_LENGTH_PX * SUPERSAMPLING,
     lighting: createLighting(random),
   }
-  const haze = random.getUniform(0, 0.75)
+  const haze = random.getUniform(0, 0.62)
   paintSky(random, scene)
-  if (random.hasChance(0.3)) paintHills(random, scene, random.getUniform(haze, 0.8))
+  if (random.hasChance(0.3)) paintHills(random, scene, random.getUniform(haze, 0.72))
   if (random.hasChance(0.15)) paintHills(random, scene, haze / 2)
   if (random.hasChance(0.5)) paintTreeLine(random, scene, haze * 0.8)
   paintGround(random, scene, haze)
@@ -66,10 +66,10 @@ function paintScene(random, canvas) {
 /** Most scenes stay whole. Some are cut to their sky, or to what lies below it. */
 function chooseRowRange(random, rows, height) {
   const ranges = [
-    [0, Math.min(...rows)],
+    [0, Math.min(...rows) - random.getInteger(0, 6)],
     [Math.max(...rows) + random.getInteger(0, 6), height],
   ]
-  const range = random.hasChance(0.35) ? random.pickItem(ranges) : [0, height]
+  const range = random.hasChance(0.35) ? ranges[random.hasChance(0.6) ? 0 : 1] : [0, height]
   return range[1] - range[0] >= MIN_CROP_ROW_COUNT ? range : [0, height]
 }
 
