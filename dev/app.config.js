@@ -1,4 +1,13 @@
-const { name, slug, scheme, version, orientation, ios, android } = require('../app.config')
+const {
+  name,
+  slug,
+  scheme,
+  version,
+  orientation,
+  userInterfaceStyle,
+  ios,
+  android,
+} = require('../app.config')
 
 // The identifiers select the development build, which the root project's configuration produces.
 module.exports = {
@@ -7,6 +16,7 @@ module.exports = {
   scheme,
   version,
   orientation,
+  userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
   ios: { bundleIdentifier: ios.bundleIdentifier },
   android: { package: android.package },

@@ -7,3 +7,8 @@ textarea:focus {
 body {
   -webkit-tap-highlight-color: transparent;
 }
+
+/* The view capture measures baselines with an inline image, which Tailwind's reset makes a block. */
+body > div > img {
+  display: inline !important;
+}

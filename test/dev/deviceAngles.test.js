@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { measureAngles } from '../../dev/simulator/sensorModel'
 import { getAzimuthDifference, toDegrees } from '../../utils/angles'
 import { getCameraPose } from '../../utils/orientation/cameraPose'

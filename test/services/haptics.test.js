@@ -1,4 +1,4 @@
-import * as Haptics from 'expo-haptics'
+import { impactAsync, notificationAsync, selectionAsync } from 'expo-haptics'
 import { createHapticsService } from '../../services/haptics'
 
 jest.mock('expo-haptics', () => ({
@@ -9,14 +9,14 @@ jest.mock('expo-haptics', () => ({
 }))
 
 test.each([
-  ['playCapture', 'impactAsync', ['medium']],
-  ['playSuccess', 'notificationAsync', ['success']],
-  ['playSelection', 'selectionAsync', []],
-])('%s calls %s, and handles its rejection', (methodName, nativeName, expectedArguments) => {
+  ['playCapture', impactAsync, ['medium']],
+  ['playSuccess', notificationAsync, ['success']],
+  ['playSelection', selectionAsync, []],
+])('%s plays its effect and handles a rejection', (methodName, playEffect, expectedArguments) => {
   const rejection = Promise.reject(new Error('No vibrator'))
   const catchRejection = jest.spyOn(rejection, 'catch')
-  Haptics[nativeName].mockReturnValue(rejection)
+  playEffect.mockReturnValue(rejection)
   createHapticsService()[methodName]()
-  expect(Haptics[nativeName]).toHaveBeenCalledWith(...expectedArguments)
+  expect(playEffect).toHaveBeenCalledWith(...expectedArguments)
   expect(catchRejection).toHaveBeenCalledTimes(1)
 })

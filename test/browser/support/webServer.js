@@ -25,12 +25,16 @@ async function exportWebBuild(outputDirectory) {
 export async function startWebServer() {
   if (process.env.SUNSILL_URL) return async () => {}
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'sunsill-web-'))
-  await exportWebBuild(outputDirectory)
+  const removeOutput = () => rm(outputDirectory, { recursive: true, force: true })
+  await exportWebBuild(outputDirectory).catch(async (error) => {
+    await removeOutput()
+    throw error
+  })
   const server = createServer(sirv(outputDirectory, { dotfiles: true })).listen(0, '127.0.0.1')
   await once(server, 'listening')
   process.env.SUNSILL_URL = `http://127.0.0.1:${server.address().port}`
   return async () => {
     server.close()
-    await rm(outputDirectory, { recursive: true })
+    await removeOutput()
   }
 }
