@@ -61,7 +61,10 @@ export async function openSimulatedPhone({
   const errors = []
   const downloads = []
   page.on('pageerror', (error) => errors.push(error.message))
-  page.on('console', (message) => message.type() === 'error' && errors.push(message.text()))
+  page.on('console', (message) => {
+    const isIconRequest = message.location().url.endsWith('/favicon.ico')
+    if (message.type() === 'error' && !isIconRequest) errors.push(message.text())
+  })
   page.on('download', (download) => downloads.push({ read: () => readDownload(download) }))
 
   // A development server would otherwise reload the page whenever a source file changes.
