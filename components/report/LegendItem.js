@@ -1,9 +1,10 @@
+import { memo } from 'react'
 import { View } from 'react-native'
 import { usePalette } from '../../hooks/usePalette'
 import AppText from '../AppText'
 
 /** A colour swatch and its label. `swatch` and `tone` are palette keys. */
-export default function LegendItem({ label, swatch, opacity = 1, tone = 'secondary' }) {
+function LegendItem({ label, swatch, opacity = 1, tone = 'secondary' }) {
   const palette = usePalette()
   return (
     <View className="flex-row items-center gap-1.5">
@@ -17,3 +18,5 @@ export default function LegendItem({ label, swatch, opacity = 1, tone = 'seconda
     </View>
   )
 }
+
+export default memo(LegendItem)

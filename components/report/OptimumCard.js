@@ -34,10 +34,10 @@ const OptimumAction = memo(function OptimumAction({ savedFace, optimum, isAtOpti
   return <Icon name="checkmark-circle" size={28} tone="good" />
 })
 
-export default function OptimumCard({ faceReport, savedFace, optimum, onEditFace }) {
+/** `gapText` is the formatted percentage, so that a drag re-renders the card only when it changes. */
+function OptimumCard({ gapText, isAtOptimum, savedFace, optimum, onEditFace }) {
   const translate = useTranslation()
   const formatter = useFormatter()
-  const { isAtOptimum, optimumGapPct } = faceReport
   return (
     <Card>
       <View className="-my-0.5 min-h-11 flex-row items-center gap-3">
@@ -45,9 +45,7 @@ export default function OptimumCard({ faceReport, savedFace, optimum, onEditFace
           <AppText variant="heading">
             {isAtOptimum
               ? translate('report.optimum.reached')
-              : translate('report.optimum.gap', {
-                  percent: formatter.formatPercent(optimumGapPct),
-                })}
+              : translate('report.optimum.gap', { percent: gapText })}
           </AppText>
           <AppText variant="caption" tone="secondary">
             {describeOptimum(optimum, translate, formatter)}
@@ -63,3 +61,5 @@ export default function OptimumCard({ faceReport, savedFace, optimum, onEditFace
     </Card>
   )
 }
+
+export default memo(OptimumCard)

@@ -3,12 +3,15 @@ import { useFormatter } from '../../hooks/useFormatter'
 import { useTranslation } from '../../hooks/useTranslation'
 import AppText from '../AppText'
 
-/** Above this size a yearly figure can have six digits, which need the smaller type. */
-const MAX_HERO_KWP = 50
+/** The combined length of energy and value that fits a small phone in the largest type. */
+const MAX_HERO_CHARACTER_COUNT = 12
 
 export default function YieldHeadline({ report, isClearSky }) {
   const translate = useTranslation()
   const formatter = useFormatter()
+  const energyText = formatter.formatEstimate(report.yearlyKWh)
+  const valueText = formatter.formatMoneyEstimate(report.yearlyValue)
+  const isLong = energyText.length + valueText.length > MAX_HERO_CHARACTER_COUNT
   const [low, high] = report.likelyRangeKWh.map(formatter.formatEstimate)
 
   return (
@@ -22,16 +25,18 @@ export default function YieldHeadline({ report, isClearSky }) {
         <View accessible className="-mt-1 shrink flex-row flex-wrap items-baseline gap-x-1.5">
           <AppText
             testID="yearly-kwh"
-            variant={report.totalKWp > MAX_HERO_KWP ? 'display' : 'hero'}
+            variant={isLong ? 'display' : 'hero'}
             isTabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
           >
-            {formatter.formatEstimate(report.yearlyKWh)}
+            {energyText}
           </AppText>
           <AppText tone="secondary">{translate('general.kWhPerYear')}</AppText>
         </View>
         <View accessible className="max-w-[50%] items-end">
           <AppText variant="figure" tone="good" isTabular numberOfLines={1} adjustsFontSizeToFit>
-            {formatter.formatMoneyEstimate(report.yearlyValue)}
+            {valueText}
           </AppText>
           <AppText variant="caption" tone="secondary">
             {translate('report.perYear')}

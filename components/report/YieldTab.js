@@ -49,7 +49,8 @@ export default function YieldTab({ site }) {
       </Card>
       <OptimumCard
         key={faceIndex}
-        faceReport={faceReport}
+        gapText={formatter.formatPercent(faceReport.optimumGapPct)}
+        isAtOptimum={faceReport.isAtOptimum}
         savedFace={site.roofFaces[faceIndex]}
         optimum={report.optimum}
         onEditFace={editFace}

@@ -6,7 +6,7 @@ import { getEquatorialNormal, sumBeam } from './beam'
 import { getViewFactor } from './skyView'
 
 export const PERFORMANCE_RATIO = 0.8
-export const GROUND_ALBEDO = 0.2
+const GROUND_ALBEDO = 0.2
 
 function getPanelNormal({ tiltDeg, azimuthDeg }) {
   const sinTilt = Math.sin(toRadians(tiltDeg))
