@@ -6,7 +6,7 @@ import { getDefaultOrientation } from '../utils/yield/siteReport'
 import { releasePhotos } from './photoCleanup'
 import { scanDraftChanged, scanDraftCleared, selectScanDraft } from './scanDraftSlice'
 import { createSiteFromDraft, getRescanChanges } from './scanResult'
-import { selectSettings } from './settingsSlice'
+import { selectDefaultPrice, selectSettings } from './settingsSlice'
 import { applySiteChanges, createUpdatedAt } from './siteActions'
 import { findNextSiteNumber, selectLastSiteNumber, siteNumberUsed } from './siteCounterSlice'
 import { selectSiteById, selectSites, siteUpdated } from './sitesSlice'
@@ -93,7 +93,7 @@ export function discardScanDraft() {
 }
 
 function createNumberedSite(draft, formatName) {
-  return (dispatch, getState, { clock }) => {
+  return (dispatch, getState, { clock, locale }) => {
     const state = getState()
     const usedNames = new Set(selectSites(state).map((site) => site.name))
     const number = findNextSiteNumber(selectLastSiteNumber(state), usedNames, formatName)
@@ -101,7 +101,8 @@ function createNumberedSite(draft, formatName) {
       name: formatName(number),
       createdAt: clock.getNow().toISOString(),
       orientation: getDefaultOrientation(draft.location),
-      settings: selectSettings(state),
+      kWp: selectSettings(state).defaultKWp,
+      pricePerKWh: selectDefaultPrice(state, locale.getLocale()),
     })
     dispatch(siteNumberUsed(number))
     return v.parse(siteSchema, site)

@@ -13,7 +13,7 @@ export function getRescanChanges(site, draft) {
   }
 }
 
-export function createSiteFromDraft(draft, { name, createdAt, orientation, settings }) {
+export function createSiteFromDraft(draft, { name, createdAt, orientation, kWp, pricePerKWh }) {
   return {
     id: draft.siteId,
     name,
@@ -21,8 +21,8 @@ export function createSiteFromDraft(draft, { name, createdAt, orientation, setti
     updatedAt: createdAt,
     ...draft.location,
     headingAccuracyDeg: draft.headingAccuracyDeg,
-    roofFaces: [{ ...orientation, kWp: settings.defaultKWp }],
-    pricePerKWh: settings.defaultPrice,
+    roofFaces: [{ ...orientation, kWp }],
+    pricePerKWh,
     clearSky: false,
     obstruction: draft.obstruction,
     photos: draft.photos,

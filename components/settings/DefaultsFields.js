@@ -1,8 +1,9 @@
 import { View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import { useFormatter } from '../../hooks/useFormatter'
+import { useServices } from '../../hooks/useServices'
 import { useTranslation } from '../../hooks/useTranslation'
-import { selectSettings, updateSettings } from '../../store/settingsSlice'
+import { selectDefaultPrice, selectSettings, updateSettings } from '../../store/settingsSlice'
 import { LIMITS } from '../../utils/input/limits'
 import NumberField from '../NumberField'
 import RowGroup from '../RowGroup'
@@ -13,7 +14,9 @@ export default function DefaultsFields() {
   const dispatch = useDispatch()
   const translate = useTranslation()
   const formatter = useFormatter()
+  const locale = useServices().locale.getLocale()
   const settings = useSelector(selectSettings)
+  const price = useSelector((state) => selectDefaultPrice(state, locale))
 
   return (
     <>
@@ -30,7 +33,7 @@ export default function DefaultsFields() {
           <NumberField
             label={translate('settings.defaultPrice')}
             unit={formatter.currency}
-            value={settings.defaultPrice}
+            value={price}
             limits={LIMITS.pricePerKWh}
             minFractionDigits={2}
             containerStyle={{ flex: 1 }}

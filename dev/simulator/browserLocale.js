@@ -1,4 +1,12 @@
-const REGION_CURRENCIES = { US: '$', AU: '$', GB: '£', CH: 'CHF', PL: 'zł', RO: 'lei', HU: 'Ft' }
+const REGION_CURRENCIES = {
+  US: ['USD', '$'],
+  AU: ['AUD', '$'],
+  GB: ['GBP', '£'],
+  CH: ['CHF', 'CHF'],
+  PL: ['PLN', 'zł'],
+  RO: ['RON', 'lei'],
+  HU: ['HUF', 'Ft'],
+}
 
 /** The device locale, from the browser's language and time zone. */
 export function getBrowserLocale() {
@@ -8,12 +16,14 @@ export function getBrowserLocale() {
   const { timeZone, hour12 } = new Intl.DateTimeFormat(locale, {
     hour: 'numeric',
   }).resolvedOptions()
+  const [currencyCode, currencySymbol] = REGION_CURRENCIES[locale.region] ?? ['EUR', '€']
   return {
     languageCodes: [locale.language],
     regionCode: locale.region,
     decimalSeparator: findSeparator('decimal'),
     groupSeparator: findSeparator('group'),
-    currencySymbol: REGION_CURRENCIES[locale.region] ?? '€',
+    currencyCode,
+    currencySymbol,
     timeZone,
     uses24HourClock: !hour12,
     firstWeekday: locale.region === 'US' ? 0 : 1,

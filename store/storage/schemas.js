@@ -154,7 +154,7 @@ export const settingsSchema = v.object({
   language: v.fallback(v.nullable(v.string()), null),
   currency: v.fallback(v.nullable(createTextSchema(LIMITS.currency)), null),
   defaultKWp: v.fallback(createNumberSchema(LIMITS.kWp), 5),
-  defaultPrice: v.fallback(createNumberSchema(LIMITS.pricePerKWh), 0.3),
+  defaultPrice: v.fallback(v.nullable(createNumberSchema(LIMITS.pricePerKWh)), null),
   pitchCorrectionDeg: v.fallback(finiteSchema, 0),
   companyName: v.fallback(createTextSchema(LIMITS.companyName), ''),
   companyContact: v.fallback(createTextSchema(LIMITS.companyContact), ''),

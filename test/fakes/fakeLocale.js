@@ -3,6 +3,7 @@ const DEFAULT_LOCALE = {
   regionCode: 'DE',
   decimalSeparator: '.',
   groupSeparator: ',',
+  currencyCode: 'EUR',
   currencySymbol: '€',
   timeZone: 'Europe/Berlin',
   uses24HourClock: true,
