@@ -2,7 +2,15 @@ import { LIMITS } from '../utils/input/limits'
 import { releasePhotos } from './photoCleanup'
 import { scanDraftCleared, selectScanDraft } from './scanDraftSlice'
 import { selectIsSiteLocked } from './siteLocks'
-import { selectSiteById, selectSites, siteDeleted, sitesPatched, siteUpdated } from './sitesSlice'
+import {
+  selectSiteById,
+  selectSites,
+  selectUnreadableSiteIds,
+  siteDeleted,
+  sitesPatched,
+  siteUpdated,
+  unreadableSiteDeleted,
+} from './sitesSlice'
 import { trackEvent } from './statistics'
 import { getPhotoPath, getSiteDirectory } from './storage/paths'
 import { parseSiteChanges } from './storage/schemas'
@@ -64,6 +72,16 @@ export function deleteSite(siteId) {
     if (selectScanDraft(getState())?.siteId === siteId) dispatch(scanDraftCleared())
     dispatch(siteDeleted(siteId))
     await autosave.flush()
+  }
+}
+
+/** Removes the files of the sites that could not be read. Rejects when a removal fails. */
+export function deleteUnreadableSites() {
+  return async (dispatch, getState, { files }) => {
+    for (const siteId of selectUnreadableSiteIds(getState())) {
+      await files.remove(getSiteDirectory(siteId))
+      dispatch(unreadableSiteDeleted(siteId))
+    }
   }
 }
 

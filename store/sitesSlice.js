@@ -34,6 +34,9 @@ const sitesSlice = createSlice({
     siteDeleted(state, { payload: siteId }) {
       state.list = freeze(excludeSite(original(state).list, siteId))
     },
+    unreadableSiteDeleted(state, { payload: siteId }) {
+      state.unreadableIds = state.unreadableIds.filter((id) => id !== siteId)
+    },
     /** Adds or replaces sites of any updatedAt. */
     sitesRestored(state, { payload: sites }) {
       const { list, unreadableIds } = original(state)
@@ -52,7 +55,8 @@ const sitesSlice = createSlice({
 })
 
 export const sitesReducer = sitesSlice.reducer
-export const { siteUpdated, sitesPatched, siteDeleted, sitesRestored } = sitesSlice.actions
+export const { siteUpdated, sitesPatched, siteDeleted, unreadableSiteDeleted, sitesRestored } =
+  sitesSlice.actions
 
 export const selectSites = (state) => state.sites.list
 export const selectLoadStatus = (state) => state.sites.loadStatus

@@ -10,7 +10,7 @@ import { colors, fonts } from '../theme'
 import Wordmark from '../Wordmark'
 
 const HEADER_CLASS_NAME = 'min-h-16 flex-row items-center gap-2.5 px-4 pb-3 pt-2'
-const INPUT_STYLE = { fontFamily: fonts.regular, fontSize: 16, padding: 0, outlineWidth: 0 }
+const INPUT_STYLE = { fontFamily: fonts.regular, fontSize: 16, padding: 0 }
 
 /** The wordmark with search and menu, or the search field while `query` is not null. */
 export default function SitesHeader({ canSearch, query, onChangeQuery }) {

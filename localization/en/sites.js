@@ -39,8 +39,13 @@ export default {
   },
   unreadable: {
     title: { one: '%{count} site could not be read', other: '%{count} sites could not be read' },
-    body: 'Nothing was deleted. Updating Sunsill or restoring a backup may help.',
-    action: 'Restore a backup',
+    body: 'Nothing was deleted. Your other sites are not affected.',
+    action: 'What can I do?',
+    advice:
+      'Updating Sunsill or restoring a backup may bring the data back. If you no longer need it, you can delete it for good.',
+    restore: 'Restore a backup',
+    delete: 'Delete the unreadable data',
+    deleteFailed: 'It could not be deleted. Try again.',
   },
   ad: { label: 'Ad', text: 'Keep every site with Sunsill Pro' },
 }
