@@ -41,6 +41,7 @@ function createPhoneProject(platform) {
 
 const nodeProject = {
   testEnvironment: 'node',
+  transformIgnorePatterns: ['/node_modules/(?!make-plural)'],
   transform: {
     '\\.js$': [
       'babel-jest',

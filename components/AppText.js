@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { StyleSheet, Text } from 'react-native'
 import { usePalette } from '../hooks/usePalette'
 import { fonts } from './theme'
@@ -20,13 +21,7 @@ const DISPLAY_VARIANTS = ['hero', 'display', 'figure']
  * All text. `tone` is a palette key, such as secondary, accent, good, warning or danger.
  * `isTabular` gives digits one width, for figures that change or stand in a column.
  */
-export default function AppText({
-  variant = 'body',
-  tone = 'primary',
-  isTabular = false,
-  style,
-  ...props
-}) {
+function AppText({ variant = 'body', tone = 'primary', isTabular = false, style, ...props }) {
   const palette = usePalette()
   return (
     <Text
@@ -36,3 +31,5 @@ export default function AppText({
     />
   )
 }
+
+export default memo(AppText)

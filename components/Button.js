@@ -7,6 +7,7 @@ import PressableScale from './PressableScale'
 const VARIANTS = {
   primary: { surface: 'accent', tone: 'onAccent' },
   secondary: { surface: 'control', tone: 'primary' },
+  raised: { surface: 'raised', tone: 'primary' },
   good: { surface: 'goodTint', tone: 'good' },
   danger: { surface: 'dangerTint', tone: 'danger' },
   plain: { tone: 'secondary' },

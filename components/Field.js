@@ -4,7 +4,7 @@ import { usePalette } from '../hooks/usePalette'
 import AppText from './AppText'
 import { fonts } from './theme'
 
-const INPUT_STYLE = { fontFamily: fonts.semiBold, fontSize: 16, padding: 0, outlineWidth: 0 }
+const INPUT_STYLE = { fontFamily: fonts.semiBold, fontSize: 16, padding: 0 }
 const MULTILINE_STYLE = { fontFamily: fonts.regular, minHeight: 88, textAlignVertical: 'top' }
 
 /** A labelled TextInput with its unit and its error. TextField and NumberField add validation. */

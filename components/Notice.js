@@ -33,7 +33,7 @@ export default function Notice({ kind = 'info', icon, title, body, actionLabel, 
         {onAction && (
           <Button
             isCompact
-            variant="secondary"
+            variant="raised"
             label={actionLabel}
             containerStyle={{ marginTop: 8, maxWidth: '100%' }}
             onPress={onAction}

@@ -1,7 +1,10 @@
 import { useRef } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { createPolarProjection } from '../utils/drawing/polarProjection'
 import SkyDiagram from './SkyDiagram'
+
+// box-only keeps locationX and locationY relative to the surface.
+const styles = StyleSheet.create({ surface: { alignSelf: 'center', pointerEvents: 'box-only' } })
 
 /**
  * A SkyDiagram that reports a finger's path as sky directions: `onStrokeStart()`, then
@@ -29,8 +32,7 @@ export default function SkyEditor({ onStrokeStart, onStroke, onStrokeEnd, ...dia
   return (
     <View
       testID="sky-editor"
-      // box-only keeps locationX and locationY relative to this view.
-      style={{ alignSelf: 'center', pointerEvents: 'box-only' }}
+      style={styles.surface}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={handleGrant}

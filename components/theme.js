@@ -102,8 +102,8 @@ export const printColors = {
 
   skyZenith: '#eff6ff',
   skyHorizon: '#bfdbfe',
-  ground: '#d4d4d8',
-  overhang: '#a1a1aa',
+  ground: '#a8a8b3',
+  overhang: '#63636e',
 }
 
 export const radii = { card: 20, control: 12 }

@@ -8,6 +8,13 @@ import { trackEvent } from '../store/statistics'
 
 const Stack = createNativeStackNavigator()
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } }
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // A covered screen does not render, so a slider updates only the screen that shows it.
+  freezeOnBlur: true,
+  // From iOS 26 a rightward drag anywhere goes back, which would take over sliders and drawing.
+  fullScreenGestureEnabled: false,
+}
 
 // A screen's module is evaluated when the screen first opens. The first route of a table is its home.
 const FIRST_LAUNCH_ROUTES = {
@@ -61,8 +68,7 @@ export default function Navigation() {
       onReady={trackScreenView}
       onStateChange={trackScreenView}
     >
-      {/* A covered screen does not render, so a slider updates only the screen that shows it. */}
-      <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {Object.entries(routes).map(([name, getComponent]) => (
           <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}

@@ -1,5 +1,5 @@
 import Card from '../components/Card'
-import FeatureRow from '../components/FeatureRow'
+import IconHeading from '../components/IconHeading'
 import RowGroup from '../components/RowGroup'
 import ScrollScreen from '../components/ScrollScreen'
 import StatisticsSwitch from '../components/settings/StatisticsSwitch'
@@ -18,7 +18,7 @@ export default function PrivacyScreen() {
     <ScrollScreen title={translate('settings.privacy.title')}>
       <Card className="gap-5">
         {Object.entries(TOPIC_ICONS).map(([topic, icon]) => (
-          <FeatureRow
+          <IconHeading
             key={topic}
             icon={icon}
             title={translate(`settings.privacy.${topic}Title`)}

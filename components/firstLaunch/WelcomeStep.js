@@ -3,7 +3,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context'
 import { useTranslation } from '../../hooks/useTranslation'
 import AppText from '../AppText'
 import Button from '../Button'
-import FeatureRow from '../FeatureRow'
+import IconHeading from '../IconHeading'
 import RowGroup from '../RowGroup'
 import ScreenFooter from '../ScreenFooter'
 import ScrollContent from '../ScrollContent'
@@ -26,9 +26,14 @@ export default function WelcomeStep({ onContinue }) {
             {translate('firstLaunch.tagline')}
           </AppText>
         </View>
-        <View className="gap-3 px-4">
+        <View className="gap-3.5 px-4">
           {Object.entries(FEATURE_ICONS).map(([name, icon]) => (
-            <FeatureRow key={name} icon={icon} title={translate(`firstLaunch.features.${name}`)} />
+            <IconHeading
+              key={name}
+              icon={icon}
+              title={translate(`firstLaunch.features.${name}.title`)}
+              body={translate(`firstLaunch.features.${name}.body`)}
+            />
           ))}
         </View>
       </ScrollContent>

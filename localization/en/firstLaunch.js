@@ -1,9 +1,12 @@
 export default {
-  tagline: 'Point at the sky. See what the sun is worth here.',
+  tagline: 'See what the sun is worth, anywhere.',
   features: {
-    paths: 'The sun’s and moon’s paths, live in your camera',
-    yield: 'Shade, solar yield and sun hours for any spot',
-    offline: 'Works offline, with no account',
+    paths: { title: 'Sun and moon paths', body: 'Live in your camera, for any date' },
+    yield: { title: 'Solar yield and sun hours', body: 'With the real shade of your spot' },
+    offline: {
+      title: 'Offline and private',
+      body: 'No account, and your sites stay on this phone',
+    },
   },
   start: 'Get started',
   location: {

@@ -1,7 +1,7 @@
 import { normalizeAzimuth } from '../angles'
+import { roundEstimate } from '../yield/value'
 
 const MINUS_SIGN = '\u2212'
-const ESTIMATE_SIGNIFICANT_DIGITS = 3
 const COMPASS_POINT_COUNT = 8
 
 /** Numbers use the separators of the device's region, and the words of the app's language. */
@@ -27,7 +27,7 @@ export function createNumberFormat({ translate, locale, currency }) {
 
   /** A modelled figure, with only the digits that it can claim. */
   function formatEstimate(value) {
-    return formatNumber(Number(value.toPrecision(ESTIMATE_SIGNIFICANT_DIGITS)))
+    return formatNumber(roundEstimate(value))
   }
 
   function addCurrency(amount) {

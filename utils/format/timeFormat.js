@@ -64,10 +64,11 @@ export function createTimeFormat({ translate, locale }) {
   }
 
   function formatTimeZone(timeZone, date) {
-    return translate('general.timeZone', {
-      city: timeZone.split('/').pop().replaceAll('_', ' '),
-      offset: formatUtcOffset(getUtcOffsetMinutes(date, timeZone)),
-    })
+    const offset = formatUtcOffset(getUtcOffsetMinutes(date, timeZone))
+    // A zone at sea, such as Etc/GMT+3, is named after no city.
+    if (/^(Etc\/|UTC|GMT)/.test(timeZone)) return offset
+    const city = timeZone.split('/').pop().replaceAll('_', ' ')
+    return translate('general.timeZone', { city, offset })
   }
 
   return {
