@@ -1,5 +1,6 @@
 import { normalizeTypography } from './typography'
 
+const MAX_PAIR_LENGTH = 200
 const DECIMAL = '([+-]?\\d+(?:\\.\\d+)?)'
 // In order of precedence: a link's pin comes before the centre of its map view.
 const LINK_PATTERNS = [
@@ -114,6 +115,7 @@ function parsePair(text) {
 export function parseCoordinates(text) {
   const plainText = normalizeTypography(text).toLowerCase()
   if (/^geo:|https?:\/\//.test(plainText)) return parseLink(plainText)
+  if (plainText.length > MAX_PAIR_LENGTH) return null
   return parsePair(
     plainText
       .replace(/^[([{] ?(.*?) ?[)\]}]$/, '$1')

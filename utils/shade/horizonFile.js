@@ -19,8 +19,8 @@ const MAX_FILE_BYTES = 1024 * 1024
 const MAX_CLOSING_GAP_DEG = 90
 const ORIGIN_AZIMUTH_DEG = { north: 0, south: 180 }
 const STATED_ORIGIN_PATTERNS = {
-  north: /\b0\s*°?\s*(?:=|is)\s*n(?:orth|ord)?\b|\bn(?:orth|ord)?\s*=\s*0\b/i,
-  south: /\b0\s*°?\s*(?:=|is)\s*s(?:outh|[uü]d)?\b|\bs(?:outh|[uü]d)?\s*=\s*0\b/i,
+  north: /\b0 ?°? ?(?:=|is)\s*n(?:orth|ord)?\b|\bn(?:orth|ord)?\s*=\s*0\b/i,
+  south: /\b0 ?°? ?(?:=|is)\s*s(?:outh|[uü]d)?\b|\bs(?:outh|[uü]d)?\s*=\s*0\b/i,
 }
 
 export function assertHorizonFileSize(sizeBytes) {

@@ -12,7 +12,7 @@ const DELIMITERS = [';', '\t', ' ', ',', '|']
 const SAMPLE_LINE_COUNT = 200
 const MIN_PLAUSIBLE_ELEVATION_DEG = -15
 const NUMBER_PATTERN = /^[+-]?(?:\d+\.?|\d*[.,]\d+)(?:e[+-]?\d+)?$/i
-const UNSPLIT_CELL_PATTERN = /^[\d\s.,;|"+-]*\d[\d\s.,;|"+-]*$/
+const UNSPLIT_CELL_PATTERN = /^[\s.,;|"+-]*\d[\d\s.,;|"+-]*$/
 // A "#" starts a comment, except in a spreadsheet's error values such as #N/A and #DIV/0!.
 const COMMENT_PATTERN = /(?:^|\s)#(?!N\/A|NV\b|[A-Z/0]+[!?]).*$/
 const DEGREE_UNIT_PATTERN = /(\d) ?(?:[°\ufffd]|deg\b)/g

@@ -6,7 +6,7 @@ import { parseAngleCell, splitHorizonRows } from './horizonFileRows'
 
 // A mistyped number, or what a spreadsheet or a script writes for a missing one.
 const BROKEN_VALUE_PATTERN =
-  /^(?:(?:approx|about|ca)\.? ?)?[(<>~≈ +-]*\d[\d.,]*[a-z]?[\d.,]*[)*?-]?$|^(?:n\/?a|nan|null|none|-?inf|#.*)$/i
+  /^(?:(?:approx|about|ca)\.? ?)?[(<>~≈ +-]*\d[\d.,]*(?:[a-z][\d.,]*)?[)*?-]?$|^(?:n\/?a|nan|null|none|-?inf|#.*)$/i
 const SUNEYE_COLUMNS = { azimuthIndex: 0, elevationIndex: 2, azimuthOrigin: 'north' }
 
 function createColumnCountError({ lineNumber, text }) {
