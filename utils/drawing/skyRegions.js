@@ -59,7 +59,7 @@ export function createRegionDefinitions({ center, radius }, palette) {
           type: 'path',
           d: `M0 ${HATCH_SPACING}L${HATCH_SPACING} 0`,
           stroke: palette.secondary,
-          strokeOpacity: 0.55,
+          strokeOpacity: 0.38,
           strokeWidth: 1,
         },
       ],
