@@ -44,9 +44,9 @@ test('offers no horizon file of an unscanned site', async () => {
   expect(screen.getByRole('button', { name: 'PVGIS' })).toBeDisabled()
 })
 
-test('says when there is no space for the file', async () => {
+test('says when the file cannot be stored', async () => {
   const { services } = await renderHorizonFiles()
-  services.cacheFiles.setDiskFull(true)
+  services.cacheFiles.failWhen(({ uri }) => uri.includes('exports/'))
   await pressControl('PVGIS')
   expect(await screen.findByText(/Free up some space/)).toBeOnTheScreen()
 })
