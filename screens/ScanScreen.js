@@ -21,6 +21,11 @@ export default function ScanScreen({ route }) {
   const palette = isNightMode ? nightColors : colors
   const ScanView = session.fallbackReason ? DiagramScan : CameraScan
 
+  function handleOpenMenu() {
+    session.mode.setIsTracing(false)
+    setIsMenuOpen(true)
+  }
+
   function handleSubmitLocation(location) {
     session.setLocation(location)
     setIsChangingLocation(false)
@@ -40,7 +45,7 @@ export default function ScanScreen({ route }) {
         {session.location && !session.isLoading ? (
           <ScanView
             session={session}
-            onOpenMenu={() => setIsMenuOpen(true)}
+            onOpenMenu={handleOpenMenu}
             onChangeLocation={() => setIsChangingLocation(true)}
           />
         ) : (

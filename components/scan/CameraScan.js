@@ -1,4 +1,3 @@
-import { View } from 'react-native'
 import { useAutomaticMapping } from '../../hooks/scan/useAutomaticMapping'
 import { useOverlayView } from '../../hooks/scan/useOverlayView'
 import { useReticleTracing } from '../../hooks/scan/useReticleTracing'
@@ -13,6 +12,7 @@ import MapControls from './MapControls'
 import Reticle from './overlay/Reticle'
 import SkyMarkers from './overlay/SkyMarkers'
 import SkyOverlay from './overlay/SkyOverlay'
+import PassThroughView from './PassThroughView'
 import ScanNotices from './ScanNotices'
 import ScanPanel from './ScanPanel'
 import ScanToolbar from './ScanToolbar'
@@ -21,7 +21,7 @@ import TimeControls from './TimeControls'
 
 /** Everything above the camera picture, once the location is known. */
 export default function CameraScan({ session, onOpenMenu }) {
-  const { location, tracker, preview, compass, mode, shade, isCameraRunning } = session
+  const { location, tracker, preview, compass, mode, shade } = session
   const time = useScanTime(location.timeZone)
   const scene = useSkyScene({ location, time, isMoonVisible: session.skyOptions.isMoonVisible })
   const overlay = useOverlayView({ tracker, focalLength35Mm: preview.focalLength35Mm })
@@ -30,8 +30,7 @@ export default function CameraScan({ session, onOpenMenu }) {
   const isAutomatic = mode.activeTool === 'automatic'
   const rejection = useAutomaticMapping({ session, isEnabled: isAutomatic && preview.isReady })
   const guidance = useScanGuidance({ session, isFollowing: isAutomatic })
-  const isTracing = mode.isTracing && isCameraRunning
-  useReticleTracing({ tracker, shade, layer: mode.layer, isEnabled: isTracing })
+  useReticleTracing({ tracker, shade, layer: mode.layer, isEnabled: mode.isTracing })
 
   const hasToolbar = mode.panel === 'time' || mode.panel === 'map'
 
@@ -41,11 +40,7 @@ export default function CameraScan({ session, onOpenMenu }) {
   }
 
   return (
-    <View
-      className="flex-1 justify-between"
-      style={{ pointerEvents: 'box-none' }}
-      onLayout={overlay.handleScreenLayout}
-    >
+    <PassThroughView className="flex-1 justify-between" onLayout={overlay.handleScreenLayout}>
       <SkyOverlay
         view={view}
         arcs={scene.arcs}
@@ -60,13 +55,13 @@ export default function CameraScan({ session, onOpenMenu }) {
           bounds={bounds}
           bodies={scene.bodies}
           mode={mode}
-          guidanceTarget={guidance.target}
+          guidanceTarget={rejection ? null : guidance.target}
         />
       </SkyOverlay>
       {mode.activeTool === 'edit' && (
         <EditSurface tracker={tracker} viewport={view.viewport} layer={mode.layer} shade={shade} />
       )}
-      <View style={{ pointerEvents: 'box-none' }} onLayout={overlay.handleTopLayout}>
+      <PassThroughView onLayout={overlay.handleTopLayout}>
         <ScanTopBar onClose={session.exit.close} onOpenMenu={onOpenMenu}>
           <CompassBadge
             tracker={tracker}
@@ -75,7 +70,7 @@ export default function CameraScan({ session, onOpenMenu }) {
           />
         </ScanTopBar>
         <ScanNotices message={session.message} compass={compass} hasCompassWarnings={hasToolbar} />
-      </View>
+      </PassThroughView>
       <ScanPanel onLayout={overlay.handlePanelLayout}>
         {mode.panel === 'time' && (
           <TimeControls location={location} time={time} bodies={scene.bodies} />
@@ -87,6 +82,6 @@ export default function CameraScan({ session, onOpenMenu }) {
         {mode.panel === 'align' && <AlignControls session={session} now={time.now} />}
         {hasToolbar && <ScanToolbar session={session} onAlign={handleAlign} />}
       </ScanPanel>
-    </View>
+    </PassThroughView>
   )
 }

@@ -18,7 +18,12 @@ function HeadingText({ tracker }) {
     return pose ? formatBearing(pose.azimuthDeg) : '–'
   }, POLL_INTERVAL_MS)
   return (
-    <AppText isTabular variant="heading" className="min-w-[58px] text-center" {...TEXT_PROPS}>
+    <AppText
+      isTabular
+      variant="heading"
+      className="min-w-[58px] shrink-0 text-center"
+      {...TEXT_PROPS}
+    >
       {bearing}
     </AppText>
   )

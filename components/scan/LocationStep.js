@@ -1,6 +1,7 @@
-import { ScrollView, View } from 'react-native'
+import { ScrollView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import LocationPrompt from '../location/LocationPrompt'
+import PassThroughView from './PassThroughView'
 import ScanTopBar from './ScanTopBar'
 
 const MARGIN = 12
@@ -9,7 +10,7 @@ const MARGIN = 12
 export default function LocationStep({ session }) {
   const insets = useSafeAreaInsets()
   return (
-    <View className="flex-1 justify-between" style={{ pointerEvents: 'box-none' }}>
+    <PassThroughView className="flex-1 justify-between">
       <ScanTopBar onClose={session.exit.close} />
       {/* The location dialog waits for the camera's: Android shows one at a time. */}
       {!session.isLoading && (
@@ -24,6 +25,6 @@ export default function LocationStep({ session }) {
           <LocationPrompt onSelect={session.setLocation} />
         </ScrollView>
       )}
-    </View>
+    </PassThroughView>
   )
 }

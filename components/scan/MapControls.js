@@ -49,7 +49,7 @@ export default function MapControls({ mode, shade, guidance, rejection }) {
       )}
       <SegmentedControl
         label={translate('scan.map.tool')}
-        surface="hairline"
+        surface="outline"
         options={options}
         value={mode.tool}
         onChange={mode.selectTool}

@@ -8,6 +8,7 @@ import FadeIn from '../FadeIn'
 import Icon from '../Icon'
 import IconButton from '../IconButton'
 import SaveFailedNotice from '../SaveFailedNotice'
+import PassThroughView from './PassThroughView'
 
 const NOTICE_ICONS = {
   aligned: { name: 'checkmark-circle', tone: 'good' },
@@ -36,13 +37,13 @@ export default function ScanNotices({ message, compass, hasCompassWarnings }) {
   }
 
   return (
-    <View className="gap-2 px-4 pt-2" style={{ pointerEvents: 'box-none' }}>
+    <PassThroughView className="gap-2 px-4 pt-2">
       {name && (
         <FadeIn key={name} offsetY={-8}>
           <View
             role="alert"
             aria-live="polite"
-            className="flex-row items-center gap-3 rounded-card border py-2 pl-4 pr-1"
+            className="flex-row items-center gap-3 rounded-card border py-2 pl-4 pr-2"
             style={{ backgroundColor: palette.toolbar, borderColor: palette.hairline }}
           >
             <Icon size={26} {...NOTICE_ICONS[name]} />
@@ -56,7 +57,7 @@ export default function ScanNotices({ message, compass, hasCompassWarnings }) {
             </View>
             <IconButton
               icon="close"
-              surface="none"
+              surface="hairline"
               label={translate('scan.dismiss')}
               onPress={handleDismiss}
             />
@@ -66,6 +67,6 @@ export default function ScanNotices({ message, compass, hasCompassWarnings }) {
       <View className="rounded-2xl" style={{ backgroundColor: palette.toolbar }}>
         <SaveFailedNotice />
       </View>
-    </View>
+    </PassThroughView>
   )
 }

@@ -11,6 +11,7 @@ export default function ScanToolbar({ session: { mode, skyOptions, photos, exit 
   return (
     <View className="flex-row items-center justify-between gap-0.5">
       <ToolButton
+        canShrink
         icon="analytics"
         label={translate('scan.toolbar.mapShade')}
         isOn={mode.panel === 'map'}
@@ -45,7 +46,6 @@ export default function ScanToolbar({ session: { mode, skyOptions, photos, exit 
         isCompact
         label={translate('general.done')}
         disabled={photos.isCapturing}
-        containerStyle={{ flexShrink: 1 }}
         onPress={exit.finish}
       />
     </View>

@@ -1,16 +1,16 @@
-import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useTranslation } from '../../hooks/useTranslation'
 import IconButton from '../IconButton'
+import PassThroughView from './PassThroughView'
 
 /** Close, `children` in the middle, and the menu button when there is `onOpenMenu`. */
 export default function ScanTopBar({ surface = 'toolbar', onClose, onOpenMenu, children }) {
   const translate = useTranslation()
   const insets = useSafeAreaInsets()
   return (
-    <View
+    <PassThroughView
       className="flex-row items-center justify-between gap-2 px-4"
-      style={{ paddingTop: insets.top + 8, pointerEvents: 'box-none' }}
+      style={{ paddingTop: insets.top + 8 }}
     >
       <IconButton
         icon="close"
@@ -27,6 +27,6 @@ export default function ScanTopBar({ surface = 'toolbar', onClose, onOpenMenu, c
           onPress={onOpenMenu}
         />
       )}
-    </View>
+    </PassThroughView>
   )
 }

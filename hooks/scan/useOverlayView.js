@@ -4,7 +4,6 @@ import { createViewport } from '../../utils/orientation/fieldOfView'
 import { useLayoutSize } from '../useLayoutSize'
 import { useDisplayedMatrix } from './useDisplayedMatrix'
 
-const POINTER_MARGIN = 34
 const INITIAL_TOP_HEIGHT = 60
 const INITIAL_PANEL_SIZE = { height: 200 }
 
@@ -25,10 +24,10 @@ export function useOverlayView({ tracker, focalLength35Mm }) {
   const view = useMemo(() => ({ matrix, viewport }), [matrix, viewport])
   const bounds = useMemo(
     () => ({
-      left: POINTER_MARGIN,
-      right: width - POINTER_MARGIN,
-      top: top.height + POINTER_MARGIN,
-      bottom: height - panel.height - POINTER_MARGIN,
+      left: 0,
+      right: width,
+      top: top.height,
+      bottom: height - panel.height,
     }),
     [width, height, top.height, panel.height],
   )

@@ -32,7 +32,6 @@ export function useScanSession({ siteId, shouldResumeDraft, initialTool }) {
   const cameraAccess = useCameraAccess(isActive)
   const preview = useCameraPreview()
   const message = useScanMessage()
-  const mode = useScanMode(initialTool)
   const skyOptions = useSkyOptions()
   const shade = useShadeMapping({
     siteObstruction: site?.obstruction,
@@ -55,7 +54,7 @@ export function useScanSession({ siteId, shouldResumeDraft, initialTool }) {
     origin,
     location,
     shade,
-    headingAccuracyDeg: compass.accuracyDeg,
+    headingAccuracyDeg: compass.accuracyDeg ?? resumedDraft?.headingAccuracyDeg ?? null,
     headingOffsetDeg,
   })
   const photos = useScanPhotos({ site, draft, tracker, preview, message })
@@ -64,6 +63,7 @@ export function useScanSession({ siteId, shouldResumeDraft, initialTool }) {
     hasContent: shade.hasMeasurements || photos.hasNewPhotos,
     wasOpenedFromSite: Boolean(siteId),
   })
+  const mode = useScanMode({ initialTool, isInterrupted: !isActive || exit.isConfirming })
 
   /** Changes the compass correction, and keeps what is already measured on the same scenery. */
   function correctCompass(change, source) {

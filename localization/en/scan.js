@@ -67,7 +67,7 @@ export default {
     skyline: {
       trace: { title: 'Aim at a roof or treetop', body: 'Then tap the pencil to start tracing' },
       tracing: { title: 'Follow the skyline', body: 'Keep the circle on its edge' },
-      edit: { title: 'Draw with a finger', body: 'Drag along the skyline to correct it' },
+      edit: { title: 'Draw with a finger', body: 'Drag to correct the skyline' },
     },
     overhang: {
       trace: {

@@ -5,6 +5,7 @@ import { projectVector } from '../orientation/projection'
 
 // Half the width of the widest label, so that a label slides out instead of disappearing.
 const LABEL_MARGIN_PX = 100
+const POINTER_INSET_PX = 34
 
 /** { x, y } of a label's anchor, or null when no part of the label can be on screen. */
 export function getLabelPosition(matrix, viewport, vector) {
@@ -18,7 +19,7 @@ export function getLabelPosition(matrix, viewport, vector) {
 }
 
 /**
- * { x, y, angleDeg } of a pointer on the edge of `bounds` ({ left, top, right, bottom }) towards
+ * { x, y, angleDeg } of a pointer just inside `bounds` ({ left, top, right, bottom }) towards
  * `vector`, or null when `vector` is seen within them. `angleDeg` is clockwise from screen right.
  */
 export function getEdgePointer(matrix, viewport, bounds, vector) {
@@ -38,8 +39,8 @@ export function getEdgePointer(matrix, viewport, bounds, vector) {
   if (point && Math.abs(offsetX) <= halfWidth && Math.abs(offsetY) <= halfHeight) return null
   const angle = Math.atan2(offsetY, offsetX)
   const distance = Math.min(
-    halfWidth / Math.abs(Math.cos(angle)),
-    halfHeight / Math.abs(Math.sin(angle)),
+    (halfWidth - POINTER_INSET_PX) / Math.abs(Math.cos(angle)),
+    (halfHeight - POINTER_INSET_PX) / Math.abs(Math.sin(angle)),
   )
   return {
     x: centerX + distance * Math.cos(angle),

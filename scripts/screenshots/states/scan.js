@@ -108,7 +108,10 @@ export const states = [
     'overhang',
     { panorama: 'courtyard', pose: { azimuthDeg: 160, elevationDeg: 38, rollDeg: 0 } },
     [MENU, 'scan.menu.overhang.title', 'scan.map.tools.edit'],
-    (phone) => phone.drag({ x: 0, y: 480 }, { x: 358, y: 280 }, 40),
+    (phone) => {
+      const { width, height } = phone.page.viewportSize()
+      return phone.drag({ x: 1, y: 0.56 * height }, { x: width - 1, y: 0.3 * height }, 20)
+    },
   ),
   createState(
     'too-dark',

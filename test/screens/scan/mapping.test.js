@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { createSiteFixture } from '../../fixtures/sites'
 import { createImage, createSkylineFrame, encodeImage } from '../../fixtures/skylineFrames'
 import { renderApp } from '../../support/renderApp'
@@ -21,7 +21,9 @@ async function mapAutomatically(services, azimuthDeg, skylineDeg) {
   services.camera.setFrameSource(() => jpegBytes)
   await pointCamera(services, azimuthDeg, 20)
   await press('scan.toolbar.mapShade')
-  await advanceTimers(600)
+  await advanceTimers(400)
+  // The first call renders the result; this one draws it.
+  await advanceTimers(50)
 }
 
 function dragFinger(testID, ...points) {
@@ -77,6 +79,18 @@ test('in the dark, tracing is offered instead', async () => {
   expect(screen.getByText(translate('scan.map.rejections.tooDark.title'))).toBeOnTheScreen()
   await press('scan.map.traceInstead')
   expect(screen.getByLabelText(translate('scan.map.startTracing'))).toBeOnTheScreen()
+})
+
+test('an interruption pauses the trace', async () => {
+  const services = await openScan()
+  await pointCamera(services, 100, 12)
+  await press('scan.toolbar.mapShade', 'scan.map.tools.trace', 'scan.map.startTracing')
+  await act(async () => services.appState.setActive(false))
+  await act(async () => services.appState.setActive(true))
+  await pointCamera(services, 200, 40)
+
+  const { horizon } = (await finishScan(services)).obstruction
+  expect([horizon[100], horizon[200]]).toEqual([12, -5])
 })
 
 test('undo removes one whole traced line', async () => {
