@@ -5,6 +5,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold'
 import { Outfit_600SemiBold } from '@expo-google-fonts/outfit/600SemiBold'
 import Ionicons from '@expo/vector-icons/Ionicons'
 import { useFonts } from 'expo-font'
+import { StatusBar } from 'expo-status-bar'
 import { useState } from 'react'
 import { SystemBars } from 'react-native-edge-to-edge'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
@@ -51,7 +52,8 @@ export default function App({ services, SafeArea = SafeAreaProvider }) {
         <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
           <SafeArea initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
-              <SystemBars style="light" />
+              <StatusBar style="light" />
+              <SystemBars style={{ navigationBar: 'light' }} />
               <AppContent />
             </KeyboardProvider>
           </SafeArea>

@@ -6,10 +6,10 @@
 
 export const AZIMUTH_COUNT = 360
 export const UNKNOWN_ELEVATION_DEG = -5
-export const MIN_MEASURED_ELEVATION_DEG = -4.9
 export const ZENITH_DEG = 90
 export const LEAFLESS_TRANSMITTANCE = 0.5
 
+const MIN_MEASURED_ELEVATION_DEG = -4.9
 const NORTHERN_LEAFLESS_MONTH_INDEXES = [10, 11, 0, 1, 2]
 const SOUTHERN_LEAFLESS_MONTH_INDEXES = [4, 5, 6, 7, 8]
 
@@ -64,9 +64,4 @@ export function getSunTransmittance(obstruction, azimuthDeg, elevationDeg, isLea
   if (elevationDeg < 0 || (ceiling && elevationDeg > ceiling[index])) return 0
   if (elevationDeg >= horizon[index]) return 1
   return isLeafless && deciduous?.[index] ? LEAFLESS_TRANSMITTANCE : 0
-}
-
-/** Whether anything, a leafless tree included, stands between the site and a sky direction. */
-export function isDirectionBlocked(obstruction, { azimuthDeg, elevationDeg }) {
-  return getSunTransmittance(obstruction, azimuthDeg, elevationDeg) === 0
 }
