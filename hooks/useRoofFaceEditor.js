@@ -1,11 +1,8 @@
 import { useCallback, useMemo, useState } from 'react'
 import { useDispatch } from 'react-redux'
 import { editSite } from '../store/siteActions'
+import { changeRoofFace } from '../utils/yield/roofFaces'
 import { computeSiteReport } from '../utils/yield/siteReport'
-
-function changeFace(roofFaces, faceIndex, changes) {
-  return roofFaces.map((face, index) => (index === faceIndex ? { ...face, ...changes } : face))
-}
 
 /**
  * The selected roof face and the live report. `previewFace` changes them without the store, so
@@ -19,13 +16,13 @@ export function useRoofFaceEditor(site) {
   const faceIndex = Math.min(selectedIndex, site.roofFaces.length - 1)
 
   const { face, report } = useMemo(() => {
-    const roofFaces = changeFace(site.roofFaces, faceIndex, previewChanges)
+    const roofFaces = changeRoofFace(site.roofFaces, faceIndex, previewChanges)
     return { face: roofFaces[faceIndex], report: computeSiteReport({ ...site, roofFaces }) }
   }, [site, faceIndex, previewChanges])
 
   const editFace = useCallback(
     (changes) => {
-      dispatch(editSite(site.id, { roofFaces: changeFace(site.roofFaces, faceIndex, changes) }))
+      dispatch(editSite(site.id, { roofFaces: changeRoofFace(site.roofFaces, faceIndex, changes) }))
       previewFace(null)
     },
     [dispatch, site.id, site.roofFaces, faceIndex],

@@ -1,6 +1,7 @@
 import { LIMITS } from '../utils/input/limits'
+import { relocateRoofFaces } from '../utils/yield/roofFaces'
 import { releasePhotos } from './photoCleanup'
-import { scanDraftCleared, selectScanDraft } from './scanDraftSlice'
+import { scanDraftChanged, scanDraftCleared, selectScanDraft } from './scanDraftSlice'
 import { selectIsSiteLocked } from './siteLocks'
 import {
   selectSiteById,
@@ -33,10 +34,23 @@ export function applySiteChanges(site, changes) {
   )
   if (changedEntries.length === 0) return site
   const changedSite = { ...site, ...Object.fromEntries(changedEntries) }
+  if (!changes.roofFaces) changedSite.roofFaces = relocateRoofFaces(site, changedSite)
   if (site.cachedReport && changedEntries.some(([key]) => YIELD_INPUT_FIELDS.includes(key))) {
     changedSite.cachedReport = { ...site.cachedReport, sourceKey: null }
   }
   return changedSite
+}
+
+/** Finishing a rescan applies its draft's location, which would otherwise revert `changes`. */
+function updateDraftLocation(siteId, changes) {
+  return (dispatch, getState) => {
+    const draft = selectScanDraft(getState())
+    if (draft?.siteId !== siteId) return
+    const entries = Object.entries(changes).filter(([key]) => key in draft.location)
+    if (entries.length === 0) return
+    const location = { ...draft.location, ...Object.fromEntries(entries) }
+    dispatch(scanDraftChanged({ ...draft, location }))
+  }
 }
 
 /** Does nothing for a locked or deleted site. */
@@ -46,6 +60,7 @@ export function editSite(siteId, changes) {
     if (!site || selectIsSiteLocked(getState(), siteId)) return
     const changedSite = applySiteChanges(site, changes)
     if (changedSite === site) return
+    dispatch(updateDraftLocation(siteId, changes))
     if (Object.keys(changes).every((key) => VIEW_FIELDS.includes(key))) {
       dispatch(sitesPatched([changedSite]))
     } else {

@@ -23,7 +23,12 @@ const sitesSlice = createSlice({
   reducers: {
     /** Adds or replaces a site whose updatedAt is the latest. */
     siteUpdated(state, { payload: site }) {
-      state.list = freeze([freeze(site)].concat(excludeSite(original(state).list, site.id)))
+      const { list, unreadableIds } = original(state)
+      state.list = freeze([freeze(site)].concat(excludeSite(list, site.id)))
+      // A resumed rescan recreates its site when the site's document is unreadable.
+      if (unreadableIds.includes(site.id)) {
+        state.unreadableIds = unreadableIds.filter((id) => id !== site.id)
+      }
     },
     /** Replaces sites whose updatedAt is unchanged. */
     sitesPatched(state, { payload: sites }) {

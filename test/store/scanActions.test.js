@@ -7,7 +7,8 @@ import {
   updateScanDraft,
 } from '../../store/scanActions'
 import { selectScanDraft } from '../../store/scanDraftSlice'
-import { deleteSite, renameSite } from '../../store/siteActions'
+import { deleteSite, deleteUnreadableSites, renameSite } from '../../store/siteActions'
+import { getSiteDocumentPath } from '../../store/storage/paths'
 import { createEmptyObstruction, createUnknownHorizon } from '../../utils/shade/obstruction'
 import { createJaggedObstruction, createSiteFixtures } from '../fixtures/sites'
 import { DENVER, formatName, launchStore } from '../support/launchStore'
@@ -101,6 +102,19 @@ describe('a rescan', () => {
     await app.capturePhoto()
     await app.dispatch(discardScanDraft())
     expect(app.files.listAllFiles()).toEqual(paths)
+  })
+
+  test('that replaces an unreadable site is not deleted with the unreadable data', async () => {
+    const app = await launchStore({ sites: createSiteFixtures(1) })
+    app.dispatch(startScanDraft({ siteId: 'site-1', location: DENVER }))
+    await app.dispatch(retrySave())
+    await app.files.writeText(getSiteDocumentPath('site-1'), '{"formatVersion":1,"na')
+
+    const relaunchedApp = await app.relaunch()
+    relaunchedApp.dispatch(finishScan({ formatName }))
+    await relaunchedApp.dispatch(retrySave())
+    await relaunchedApp.dispatch(deleteUnreadableSites())
+    expect((await relaunchedApp.relaunch()).listSiteNames()).toEqual(['Site 1'])
   })
 
   test('ends when its site is deleted', async () => {

@@ -1,4 +1,5 @@
 import { retrySave } from '../../store/autosave'
+import { finishScan, startScanDraft } from '../../store/scanActions'
 import {
   deletePhoto,
   deleteSite,
@@ -9,7 +10,7 @@ import {
 import { selectIsSiteLocked, selectSiteLockedByNewScan } from '../../store/siteLocks'
 import { createSiteFixtures } from '../fixtures/sites'
 import { PHOTO_BYTES, PRO_ENTITLEMENT } from '../fixtures/storedData'
-import { launchStore } from '../support/launchStore'
+import { DENVER, formatName, launchStore } from '../support/launchStore'
 
 function listLockedIds(app) {
   return app
@@ -156,5 +157,38 @@ describe('photos', () => {
     await expect(app.dispatch(duplicateSite('site-1', 'Copy'))).rejects.toThrow('Injected')
     expect(app.getSites()).toHaveLength(1)
     expect(app.files.listAllFiles()).toEqual(paths)
+  })
+})
+
+describe('a change of location', () => {
+  const SYDNEY = { ...DENVER, lat: -33.87, lon: 151.21, timeZone: 'Australia/Sydney' }
+  const MISTYPED_SYDNEY = { ...SYDNEY, lat: 33.87 }
+
+  test.each([
+    ['an edit', (app, siteId) => app.dispatch(editSite(siteId, SYDNEY))],
+    ['a rescan', (app, siteId) => app.completeScan({ siteId, location: SYDNEY })],
+  ])('across the equator by %s updates the default orientation', async (_name, moveSite) => {
+    const app = await launchStore()
+    const expectedFaces = app.getSite(app.completeScan({ location: SYDNEY })).roofFaces
+    const siteId = app.completeScan({ location: MISTYPED_SYDNEY })
+    moveSite(app, siteId)
+    expect(app.getSite(siteId).roofFaces).toEqual(expectedFaces)
+  })
+
+  test('keeps an orientation that the user set', async () => {
+    const app = await launchStore()
+    const siteId = app.completeScan({ location: MISTYPED_SYDNEY })
+    const roofFaces = [{ tiltDeg: 10, azimuthDeg: 100, kWp: 5 }]
+    app.dispatch(editSite(siteId, { roofFaces }))
+    app.dispatch(editSite(siteId, SYDNEY))
+    expect(app.getSite(siteId).roofFaces).toEqual(roofFaces)
+  })
+
+  test('is not reverted by a rescan that was started before it', async () => {
+    const app = await launchStore({ sites: createSiteFixtures(1) })
+    app.dispatch(startScanDraft({ siteId: 'site-1', location: DENVER }))
+    app.dispatch(editSite('site-1', SYDNEY))
+    app.dispatch(finishScan({ formatName }))
+    expect(app.getSite('site-1')).toMatchObject(SYDNEY)
   })
 })

@@ -1,4 +1,6 @@
 import { normalizeAzimuth } from '../angles'
+import { getEquatorAzimuth } from './optimum'
+import { getDefaultOrientation } from './siteReport'
 
 export function changeRoofFace(roofFaces, faceIndex, changes) {
   return roofFaces.map((face, index) => (index === faceIndex ? { ...face, ...changes } : face))
@@ -12,4 +14,18 @@ export function addRoofFace(roofFaces) {
 
 export function removeRoofFace(roofFaces, faceIndex) {
   return roofFaces.filter((_face, index) => index !== faceIndex)
+}
+
+/**
+ * The faces of `site` once it is at `location`. Across the equator the old default orientation
+ * points at the pole, so a face that still has it takes the new default.
+ */
+export function relocateRoofFaces(site, location) {
+  if (getEquatorAzimuth(site.lat) === getEquatorAzimuth(location.lat)) return site.roofFaces
+  const { tiltDeg, azimuthDeg } = getDefaultOrientation(site)
+  return site.roofFaces.map((face) =>
+    face.tiltDeg === tiltDeg && face.azimuthDeg === azimuthDeg
+      ? { ...face, ...getDefaultOrientation(location) }
+      : face,
+  )
 }
