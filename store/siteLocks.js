@@ -1,5 +1,6 @@
 import { selectIsPro } from './entitlementSlice'
-import { selectSites } from './sitesSlice'
+import { selectScanDraft } from './scanDraftSlice'
+import { selectSiteById, selectSites } from './sitesSlice'
 
 export const FREE_SITE_COUNT = 3
 
@@ -17,4 +18,20 @@ export function selectIsSiteLocked(state, siteId) {
 /** The site that one more site would lock, or null. */
 export function selectSiteLockedByNewScan(state) {
   return selectIsPro(state) ? null : (selectSites(state)[FREE_SITE_COUNT - 1] ?? null)
+}
+
+function selectRescannedSite(state) {
+  return selectSiteById(state, selectScanDraft(state)?.siteId)
+}
+
+/** A duplicate or a restored backup can lock a site while its rescan is unfinished. */
+export function selectIsDraftLocked(state) {
+  const site = selectRescannedSite(state)
+  return Boolean(site) && selectIsSiteLocked(state, site.id)
+}
+
+/** The site that finishing the draft would lock, or null. */
+export function selectSiteLockedByDraft(state) {
+  const isNewSite = selectScanDraft(state) !== null && !selectRescannedSite(state)
+  return isNewSite ? selectSiteLockedByNewScan(state) : null
 }

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
 import { View } from 'react-native'
+import { useSelector } from 'react-redux'
 import { useResumeScan } from '../../hooks/useResumeScan'
 import { useTranslation } from '../../hooks/useTranslation'
+import { FREE_SITE_COUNT, selectSiteLockedByDraft } from '../../store/siteLocks'
 import Notice from '../Notice'
 import SaveFailedNotice from '../SaveFailedNotice'
 import TodayCard from './TodayCard'
@@ -12,6 +14,12 @@ export default function SitesOverview({ newestSite }) {
   const navigation = useNavigation()
   const translate = useTranslation()
   const resumeScan = useResumeScan()
+  const siteToLock = useSelector(selectSiteLockedByDraft)
+  const draftParagraphs = [
+    translate('sites.draft.body'),
+    siteToLock &&
+      translate('sites.lockWarning.body', { name: siteToLock.name, siteCount: FREE_SITE_COUNT }),
+  ]
 
   return (
     <View className="gap-2.5">
@@ -21,7 +29,7 @@ export default function SitesOverview({ newestSite }) {
           kind="warning"
           icon="scan"
           title={translate('sites.draft.title')}
-          body={translate('sites.draft.body')}
+          body={draftParagraphs.filter(Boolean).join('\n')}
           actionLabel={translate('sites.draft.resume')}
           onAction={resumeScan}
         />

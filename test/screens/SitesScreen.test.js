@@ -8,6 +8,12 @@ import { createPhoneServices, renderApp, restartApp } from '../support/renderApp
 
 const AD_TEXT = 'Keep every site with Sunsill Pro'
 
+function createScanDraft(siteId) {
+  const { obstruction, lat, lon, elevationM, timeZone } = createSiteFixture()
+  const location = { lat, lon, elevationM, timeZone }
+  return { siteId, location, obstruction, photos: [], headingAccuracyDeg: null }
+}
+
 function longPressSite(name) {
   fireEvent(screen.getByText(name), 'longPress')
 }
@@ -74,6 +80,21 @@ test('a free user is told which site a new scan will lock', async () => {
   await pressControl('New scan')
 
   expect(screen.getByText(/One more locks “Customer 3”/)).toBeOnTheScreen()
+})
+
+test('a free user is told which site an unfinished new scan will lock', async () => {
+  await renderApp({ sites: createSiteFixtures(3), scanDraft: createScanDraft('new-site') })
+
+  expect(screen.getByText(/One more locks “Customer 3”/)).toBeOnTheScreen()
+})
+
+test('the unfinished rescan of a locked site leads to Upgrade', async () => {
+  await renderApp({ sites: createSiteFixtures(4), scanDraft: createScanDraft('site-4') })
+  expect(screen.queryByText(/One more locks/)).toBeNull()
+
+  await pressControl('Continue scan')
+
+  expect(await screen.findByRole('button', { name: /^Buy for/ })).toBeOnTheScreen()
 })
 
 test('an unreadable site is reported and hides no other', async () => {
