@@ -70,8 +70,25 @@ export function createSiteHeading({
   ])
 }
 
-export function createSummary({ site, report, translate, formatter }) {
+/** An upper bound has no likely range: unscanned sky can hide any amount of shade. */
+function describeWeather({ site, report, translate, formatter }) {
+  if (report.isUpperBound) {
+    return translate(site.clearSky ? 'report.clearSkyCaption' : 'report.typicalWeather')
+  }
   const [low, high] = report.likelyRangeKWh.map(formatter.formatEstimate)
+  const key = site.clearSky ? 'clearSkyRange' : 'typicalRange'
+  return translate(`export.document.${key}`, { low, high })
+}
+
+/** Where the yield is an upper bound, the loss is a lower bound. */
+function formatShadeLoss({ report: { isUpperBound, shadeLossPct }, formatter }) {
+  const percent = formatter.formatPercent(shadeLossPct)
+  if (!isUpperBound) return percent
+  return Math.round(shadeLossPct) === 0 ? '–' : `≥\u00a0${percent}`
+}
+
+export function createSummary(context) {
+  const { report, translate, formatter } = context
   const formatBound = (value) =>
     report.isUpperBound ? translate('export.document.upTo', { value }) : value
   const createFigure = (labelName, value, color = printColors.primary) =>
@@ -97,13 +114,7 @@ export function createSummary({ site, report, translate, formatter }) {
           createText('hero', yearlyText, report.isUpperBound && { fontSize: 28, lineHeight: 38 }),
           createText('body', translate('general.kWhPerYear'), { color: printColors.secondary }),
         ]),
-        createText(
-          'caption',
-          translate(`export.document.${site.clearSky ? 'clearSkyRange' : 'typicalRange'}`, {
-            low,
-            high,
-          }),
-        ),
+        createText('caption', describeWeather(context)),
       ]),
       createFigure(
         'yearlyValue',
@@ -111,10 +122,7 @@ export function createSummary({ site, report, translate, formatter }) {
         printColors.good,
       ),
       createFigure('systemSize', formatter.formatKWp(report.totalKWp)),
-      createFigure(
-        'lostToShade',
-        report.isUnscanned ? '–' : formatter.formatPercent(report.shadeLossPct),
-      ),
+      createFigure('lostToShade', formatShadeLoss(context)),
     ],
   )
 }

@@ -163,7 +163,7 @@ export function createRoofSection({ site, report, translate, formatter }) {
   ])
 }
 
-export function createAssumptionsSection({ site, translate, formatter }) {
+export function createAssumptionsSection({ site, report, translate, formatter }) {
   const sentences = [
     describeClimateSource(translate),
     translate('export.document.lossAssumption', {
@@ -177,11 +177,12 @@ export function createAssumptionsSection({ site, translate, formatter }) {
         exportPrice: formatter.formatPrice(site.exportPricePerKWh ?? 0),
       },
     ),
-    translate('export.document.rangeAssumption', {
-      range: formatter.formatPercent(LIKELY_RANGE_PCT),
-    }),
+    !report.isUpperBound &&
+      translate('export.document.rangeAssumption', {
+        range: formatter.formatPercent(LIKELY_RANGE_PCT),
+      }),
   ]
   return createSection(translate('export.document.assumptionsTitle'), [
-    createText('caption', sentences.join(' ')),
+    createText('caption', sentences.filter(Boolean).join(' ')),
   ])
 }

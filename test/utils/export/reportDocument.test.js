@@ -54,6 +54,24 @@ test('presents the yield of a partly mapped site as an upper bound', () => {
   )
 })
 
+test.each([false, true])('gives an upper bound no likely range (clearSky: %s)', (clearSky) => {
+  const rangePattern = /[\d,]{3,} to [\d,]{3,}|likely within/
+  const obstruction = createEmptyObstruction()
+  expect(readText({ site: { clearSky } })).toMatch(rangePattern)
+  expect(readText({ site: { clearSky, obstruction } })).not.toMatch(rangePattern)
+})
+
+test('shows the loss to an overhang as a lower bound when the skyline is unscanned', () => {
+  const obstruction = { ...createEmptyObstruction(), ceiling: new Array(360).fill(30) }
+  expect(readText({ site: { obstruction } })).toMatch(/Lost to shade\n≥\s\d\d%/)
+})
+
+test('claims no loss of 0% for a scan of only the sky that the sun never crosses', () => {
+  const obstruction = createEmptyObstruction()
+  obstruction.horizon.fill(0, 0, 40)
+  expect(readText({ site: { obstruction } })).toContain('Lost to shade\n–')
+})
+
 test('has no caveat for a fully mapped site', () => {
   expect(readText()).not.toMatch(/up to|partly mapped/)
 })
