@@ -23,7 +23,7 @@ import TimeControls from './TimeControls'
 export default function CameraScan({ session, onOpenMenu }) {
   const { location, tracker, preview, compass, mode, shade } = session
   const time = useScanTime(location.timeZone)
-  const scene = useSkyScene({ location, time, isMoonVisible: session.skyOptions.isMoonVisible })
+  const scene = useSkyScene({ location, time, skyOptions: session.skyOptions })
   const overlay = useOverlayView({ tracker, focalLength35Mm: preview.focalLength35Mm })
   const { view, bounds } = overlay
 
@@ -43,7 +43,7 @@ export default function CameraScan({ session, onOpenMenu }) {
     <PassThroughView className="flex-1 justify-between" onLayout={overlay.handleScreenLayout}>
       <SkyOverlay
         view={view}
-        arcs={scene.arcs}
+        scene={scene}
         obstruction={shade.obstruction}
         timeZone={location.timeZone}
         isMapping={mode.panel === 'map'}

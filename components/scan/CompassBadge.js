@@ -18,12 +18,7 @@ function HeadingText({ tracker }) {
     return pose ? formatBearing(pose.azimuthDeg) : '–'
   }, POLL_INTERVAL_MS)
   return (
-    <AppText
-      isTabular
-      variant="heading"
-      className="min-w-[58px] shrink-0 text-center"
-      {...TEXT_PROPS}
-    >
+    <AppText isTabular variant="heading" className="min-w-[58px] text-center" {...TEXT_PROPS}>
       {bearing}
     </AppText>
   )
@@ -43,7 +38,9 @@ export default function CompassBadge({ tracker, compass, onPress }) {
       onPress={onPress}
     >
       <View className="h-2 w-2 rounded-full" style={{ backgroundColor: palette[tone] }} />
-      <HeadingText tracker={tracker} />
+      <View>
+        <HeadingText tracker={tracker} />
+      </View>
       <AppText variant="caption" className="shrink" {...TEXT_PROPS}>
         {text}
       </AppText>

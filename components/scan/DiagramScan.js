@@ -21,7 +21,7 @@ export default function DiagramScan({ session, onOpenMenu, onChangeLocation }) {
   const formatter = useFormatter()
   const { location, mode, shade, skyOptions, exit } = session
   const time = useScanTime(location.timeZone)
-  const scene = useSkyScene({ location, time, isMoonVisible: skyOptions.isMoonVisible })
+  const scene = useSkyScene({ location, time, skyOptions })
   const [area, handleAreaLayout] = useLayoutSize(useSafeAreaFrame())
 
   return (

@@ -37,6 +37,8 @@ export default function ScanMenu({ session, onChangeLocation, onClose }) {
   return (
     <View
       aria-modal
+      // View does not translate aria-modal for iOS.
+      accessibilityViewIsModal
       className="absolute inset-0 items-end px-4"
       style={{ paddingTop: insets.top + TOP_BAR_HEIGHT, paddingBottom: insets.bottom }}
       onAccessibilityEscape={onClose}

@@ -1,38 +1,41 @@
-import Slider from '@react-native-community/slider'
 import { View } from 'react-native'
 import { usePalette } from '../../hooks/usePalette'
 import { useTranslation } from '../../hooks/useTranslation'
+import { clamp } from '../../utils/angles'
+import AccessibleSlider from '../AccessibleSlider'
 import Button from '../Button'
 import LightStrip from '../LightStrip'
-import { MIN_TOUCH_SIZE } from '../theme'
 
 const STRIP_HEIGHT = 14
+const SCREEN_READER_STEP_MINUTES = 15
 
 /** The day's light colours with a slider over them, and the way back to the live time. */
 export default function TimeScrubber({ location, time, timeText }) {
   const translate = useTranslation()
   const palette = usePalette()
+
+  function handleAdjust(sign) {
+    const minuteIndex = time.minuteIndex + sign * SCREEN_READER_STEP_MINUTES
+    time.selectMinute(clamp(minuteIndex, 0, time.lastMinuteIndex))
+  }
+
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1 justify-center">
         <View className="absolute inset-x-1 overflow-hidden rounded-full">
           <LightStrip location={location} localDate={time.localDate} height={STRIP_HEIGHT} />
         </View>
-        <Slider
-          tapToSeek
+        <AccessibleSlider
           testID="time-scrubber"
-          role="slider"
-          aria-label={translate('scan.time.scrubber')}
-          aria-valuetext={timeText}
-          style={{ height: MIN_TOUCH_SIZE }}
-          minimumValue={0}
+          label={translate('scan.time.scrubber')}
+          valueText={timeText}
           maximumValue={time.lastMinuteIndex}
-          step={1}
           value={time.minuteIndex}
           minimumTrackTintColor="transparent"
           maximumTrackTintColor="transparent"
           thumbTintColor={palette.primary}
           thumbSize={24}
+          onAdjust={handleAdjust}
           onValueChange={time.selectMinute}
         />
       </View>

@@ -15,7 +15,7 @@ import SkyLabel from './SkyLabel'
 /** The lines and labels over the camera, then `children` and `reticle`. Touches pass through all of it. */
 export default function SkyOverlay({
   view,
-  arcs,
+  scene: { arcs, labelledArcs },
   obstruction,
   timeZone,
   isMapping,
@@ -26,8 +26,8 @@ export default function SkyOverlay({
   const translate = useTranslation()
   const formatter = useFormatter()
   const labels = useMemo(
-    () => createSkyLabels(arcs, { timeZone, translate, formatter }),
-    [arcs, timeZone, translate, formatter],
+    () => createSkyLabels(labelledArcs, { timeZone, translate, formatter }),
+    [labelledArcs, timeZone, translate, formatter],
   )
 
   return (

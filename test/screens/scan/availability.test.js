@@ -11,6 +11,7 @@ import {
   readYearlyKWh,
   translate,
 } from '../../support/scan'
+import { dragFinger } from '../../support/touch'
 
 jest.useFakeTimers()
 
@@ -94,8 +95,7 @@ describe('the sky diagram replaces the camera view', () => {
     services.camera.setPermission('blocked')
     await openScan({ services })
     // The diagram is 390 points wide; this is between its centre and its southern rim.
-    const nativeEvent = { locationX: 195, locationY: 310 }
-    fireEvent(screen.getByTestId('sky-editor'), 'responderGrant', { nativeEvent })
+    dragFinger(screen.getByTestId('sky-editor'), { x: 195, y: 310 })
 
     const { obstruction, headingAccuracyDeg } = await finishScan(services)
     expect(obstruction.horizon[180]).toBeGreaterThan(15)

@@ -13,6 +13,7 @@ import {
   traceSkyline,
   translate,
 } from '../../support/scan'
+import { dragFinger } from '../../support/touch'
 
 jest.useFakeTimers()
 
@@ -24,13 +25,6 @@ async function mapAutomatically(services, azimuthDeg, skylineDeg) {
   await advanceTimers(400)
   // The first call renders the result; this one draws it.
   await advanceTimers(50)
-}
-
-function dragFinger(testID, ...points) {
-  const surface = screen.getByTestId(testID)
-  const events = points.map(({ x, y }) => ({ nativeEvent: { locationX: x, locationY: y } }))
-  fireEvent(surface, 'responderGrant', events[0])
-  events.forEach((event) => fireEvent(surface, 'responderMove', event))
 }
 
 test('Map shade reads the skyline from the camera and says what is missing', async () => {
@@ -59,7 +53,11 @@ test('a finger corrects the automatic skyline, and later frames do not undo it',
   const services = await openScan()
   await mapAutomatically(services, 180, 30)
   await press('scan.map.tools.edit')
-  dragFinger('edit-surface', { ...SCREEN_CENTER, x: 170 }, { ...SCREEN_CENTER, x: 220 })
+  dragFinger(
+    screen.getByTestId('edit-surface'),
+    { ...SCREEN_CENTER, x: 170 },
+    { ...SCREEN_CENTER, x: 220 },
+  )
   await press('scan.map.tools.automatic')
   await advanceTimers(900)
 
@@ -135,4 +133,17 @@ test("a rescan shows the site's skyline, replaces only what it measures and retu
   expect([169, 180, 191].map((index) => savedSite.obstruction.horizon[index])).toEqual([15, 35, 15])
   expect(savedSite).toMatchObject({ id: site.id, name: site.name, lat: site.lat })
   expect(screen.getByLabelText(translate('report.rescan'))).toBeOnTheScreen()
+})
+
+test('the overhang editor opens the scan ready to trace the overhang', async () => {
+  const site = createSiteFixture()
+  const { services } = await renderApp({ sites: [site] })
+  fireEvent.press(await screen.findByText(site.name))
+  await press('report.tabs.sky', 'report.links.overhang', 'shadeTools.traceOverhang')
+  await pointCamera(services, 170, 50, site)
+  await press('scan.map.startTracing')
+  await pointCamera(services, 190, 50, site)
+
+  const { horizon, ceiling } = (await finishScan(services)).obstruction
+  expect([ceiling[180], horizon[180]]).toEqual([50, 0])
 })

@@ -84,4 +84,6 @@ test('night mode recolours the controls and shows the moon', async () => {
     color: nightColors.primary,
   })
   expect(screen.getByLabelText(/^Moon: /)).toBeOnTheScreen()
+  const arcLabels = screen.UNSAFE_root.findAll((node) => node.props.label?.kind === 'hour')
+  expect(new Set(arcLabels.map((node) => node.props.label.colorKey))).toEqual(new Set(['moonArc']))
 })
