@@ -6,7 +6,7 @@ export const colors = {
   control: '#27272a',
   raised: '#3f3f46',
   hairline: 'rgba(255,255,255,0.09)',
-  toolbar: 'rgba(9,9,11,0.78)',
+  toolbar: 'rgba(9,9,11,0.84)',
   backdrop: 'rgba(0,0,0,0.7)',
   outline: 'rgba(0,0,0,0.6)',
 
