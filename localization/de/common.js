@@ -206,7 +206,7 @@ export default {
       title: 'Datenschutz',
       deviceTitle: 'Ihre Standorte bleiben auf diesem Telefon',
       deviceBody:
-        'Scans, Fotos und Positionen werden nie hochgeladen, und es gibt kein Konto. Sie verlassen das Telefon nur in einem Bericht oder Backup, wenn Sie diese selbst teilen.',
+        'Scans, Fotos und Positionen werden nie hochgeladen, und es gibt kein Konto. Die Daten verlassen das Telefon nur, wenn Sie selbst einen Bericht oder ein Backup teilen.',
       backupTitle: 'Kein Cloud-Backup',
       backupBody:
         'Die Daten von Sunsill sind nicht in iCloud- und Android-Backups enthalten. Mit „Sichern und wiederherstellen“ übertragen Sie Ihre Standorte auf ein neues Telefon.',
@@ -438,7 +438,7 @@ export default {
         tracing: { title: 'Der Horizontlinie folgen', body: 'Den Kreis auf der Kante halten' },
         edit: {
           title: 'Mit dem Finger zeichnen',
-          body: 'Zum Korrigieren die Horizontlinie nachziehen',
+          body: 'Ziehen, um die Linie zu korrigieren',
         },
       },
       overhang: {
@@ -501,7 +501,7 @@ export default {
     notices: {
       aligned: {
         title: 'Mit dem Himmel abgeglichen',
-        body: 'Der erfasste Schatten wurde mit verschoben.',
+        body: 'Der erfasste Schatten wurde mitverschoben.',
       },
       rolled: { title: 'Telefon aufrecht halten', body: 'Dann erneut versuchen.' },
       offTarget: {

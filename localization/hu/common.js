@@ -122,7 +122,7 @@ export default {
     },
     lockWarning: {
       title: 'Egy régebbi helyszín zárolva lesz',
-      body: 'Az ingyenes verzióban a legutóbbi %{siteCount} helyszín nyitható meg. Egy újabbal ez zárolva lesz: „%{name}”. A telefonon marad, és a Pro verzióval vagy egy újabb helyszín törlése után ismét megnyitható.',
+      body: 'Az ingyenes verzióban a legutóbbi %{siteCount} helyszín nyitható meg. Ha még egyet hozzáad, ez zárolva lesz: „%{name}”. A telefonon marad, és a Pro verzióval vagy egy újabb helyszín törlése után ismét megnyitható.',
       scan: 'Mégis felmérem',
       duplicate: 'Mégis másolom',
     },
@@ -398,7 +398,7 @@ export default {
       },
       missing: {
         morning: 'A délelőtti égbolt még hiányzik',
-        midday: 'A déli égbolt még hiányzik',
+        midday: 'A dél körüli égbolt még hiányzik',
         afternoon: 'A délutáni égbolt még hiányzik',
       },
       done: { title: 'A nappálya fel van mérve', body: 'Hiba esetén „Javítás”, egyébként „Kész”' },

@@ -321,7 +321,7 @@ export default {
     },
     restore: {
       title: 'Terugzetten',
-      body: 'Voegt de plekken uit een back-upbestand toe. Een plek die op deze telefoon nieuwer is, blijft zoals ze is.',
+      body: 'Voegt de plekken uit een back-upbestand toe. Een plek die op deze telefoon nieuwer is, blijft ongewijzigd.',
       action: 'Back-upbestand kiezen',
       running: 'Je plekken worden teruggezet…',
       doneTitle: 'Back-up teruggezet',
@@ -356,14 +356,14 @@ export default {
     markers: {
       todayArc: { rise: 'Zon op %{time}', peak: 'Hoogst %{time}', set: 'Zon onder %{time}' },
       juneArc: {
-        rise: 'Zon op juni %{time}',
-        peak: 'Hoogst juni %{time}',
-        set: 'Zon onder juni %{time}',
+        rise: 'Juni: zon op %{time}',
+        peak: 'Juni: hoogst %{time}',
+        set: 'Juni: zon onder %{time}',
       },
       decemberArc: {
-        rise: 'Zon op dec. %{time}',
-        peak: 'Hoogst dec. %{time}',
-        set: 'Zon onder dec. %{time}',
+        rise: 'Dec.: zon op %{time}',
+        peak: 'Dec.: hoogst %{time}',
+        set: 'Dec.: zon onder %{time}',
       },
       moonArc: { rise: 'Maan op %{time}', peak: 'Maan hoogst %{time}', set: 'Maan onder %{time}' },
     },
@@ -559,7 +559,7 @@ export default {
     roofFace: 'Dakvlak',
     faceNumber: 'Vlak %{number}',
     faceYield: '%{energy} kWh per jaar van dit vlak',
-    faceSize: 'Vermogen dit vlak',
+    faceSize: 'Vermogen van vlak',
     systemSize: 'Vermogen',
     price: 'Prijs per kWh',
     decrease: '%{label}: één graad minder',
@@ -851,8 +851,7 @@ export default {
       roofTitle: 'Dak en panelen',
       roofFace: 'Dakvlak %{number}',
       total: 'Totaal',
-      atOptimum:
-        'De panelen liggen in de beste stand voor deze plek: helling %{tilt}, oriëntatie %{facing}.',
+      atOptimum: 'De panelen liggen hier in de beste stand: helling %{tilt}, oriëntatie %{facing}.',
       belowOptimum:
         'De panelen leveren %{gap} minder dan in de beste stand hier: helling %{tilt}, oriëntatie %{facing}.',
       metrics: {
