@@ -53,7 +53,7 @@ export default function App({ services, SafeArea = SafeAreaProvider }) {
           <SafeArea initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <StatusBar style="light" />
-              <SystemBars style={{ navigationBar: 'light' }} />
+              <SystemBars style={{ navigationBar: 'light' }} hidden={false} />
               <AppContent />
             </KeyboardProvider>
           </SafeArea>

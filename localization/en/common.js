@@ -1,45 +1,1073 @@
-import generalText from './general'
-import calendarText from './calendar'
-import sitesText from './sites'
-import firstLaunchText from './firstLaunch'
-import settingsText from './settings'
-import skyText from './sky'
-import upgradeText from './upgrade'
-import backupText from './backup'
-import scanText from './scan'
-import reportText from './report'
-import lightTimesText from './lightTimes'
-import locationText from './location'
-import photoText from './photo'
-import exportText from './export'
-import horizonFileText from './horizonFile'
-import climateText from './climate'
-import roofText from './roof'
-import quoteText from './quote'
-import detailsText from './details'
-import shadeToolsText from './shadeTools'
-import diagnosticsText from './diagnostics'
-
 export default {
-  general: generalText,
-  calendar: calendarText,
-  sites: sitesText,
-  firstLaunch: firstLaunchText,
-  settings: settingsText,
-  sky: skyText,
-  upgrade: upgradeText,
-  backup: backupText,
-  scan: scanText,
-  report: reportText,
-  lightTimes: lightTimesText,
-  location: locationText,
-  photo: photoText,
-  export: exportText,
-  horizonFile: horizonFileText,
-  climate: climateText,
-  roof: roofText,
-  quote: quoteText,
-  details: detailsText,
-  shadeTools: shadeToolsText,
-  diagnostics: diagnosticsText,
+  general: {
+    back: 'Back',
+    close: 'Close',
+    cancel: 'Cancel',
+    done: 'Done',
+    save: 'Save',
+    delete: 'Delete',
+    undo: 'Undo',
+    retry: 'Try again',
+    continue: 'Continue',
+    openSystemSettings: 'Open phone settings',
+    kWhPerYear: 'kWh a year',
+    tilt: 'Tilt',
+    facing: 'Facing',
+    elevation: 'Elevation',
+    azimuth: 'Azimuth',
+
+    money: '%{symbol}%{amount}',
+    moneyWithLetters: '%{symbol}\u00a0%{amount}',
+    percent: '%{value}%',
+    hours: '%{hours}\u00a0h',
+    minutes: '%{minutes}\u00a0min',
+    timeZone: '%{city} time (%{offset})',
+    compassPoints: ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'],
+
+    fieldError: {
+      required: 'This cannot be empty.',
+      tooLong: 'Use %{maxLength} characters at most.',
+      notNumber: 'Enter a number, such as %{example}.',
+      tooSmall: 'Enter %{min} or more.',
+      tooLarge: 'Enter %{max} or less.',
+    },
+    saveFailed: {
+      title: 'Your latest changes are not saved',
+      body: 'The phone may be out of space. Free some up and keep Sunsill open, and nothing is lost.',
+    },
+    crash: {
+      title: 'Something went wrong',
+      body: 'Your saved sites are safe on this phone.',
+      restart: 'Back to my sites',
+    },
+  },
+  calendar: {
+    months: [
+      'January',
+      'February',
+      'March',
+      'April',
+      'May',
+      'June',
+      'July',
+      'August',
+      'September',
+      'October',
+      'November',
+      'December',
+    ],
+    shortMonths: [
+      'Jan',
+      'Feb',
+      'Mar',
+      'Apr',
+      'May',
+      'Jun',
+      'Jul',
+      'Aug',
+      'Sep',
+      'Oct',
+      'Nov',
+      'Dec',
+    ],
+    narrowMonths: ['J', 'F', 'M', 'A', 'M', 'J', 'J', 'A', 'S', 'O', 'N', 'D'],
+    inMonth: [
+      'in January',
+      'in February',
+      'in March',
+      'in April',
+      'in May',
+      'in June',
+      'in July',
+      'in August',
+      'in September',
+      'in October',
+      'in November',
+      'in December',
+    ],
+    shortWeekdays: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
+    datePatterns: {
+      full: '%{day} %{shortMonth} %{year}',
+      weekdayFull: '%{weekday} %{day} %{shortMonth} %{year}',
+      weekdayDayMonth: '%{weekday} %{day} %{shortMonth}',
+      dayMonth: '%{day} %{shortMonth}',
+      monthYear: '%{month} %{year}',
+    },
+    morningTime: '%{time}\u00a0am',
+    afternoonTime: '%{time}\u00a0pm',
+  },
+  sites: {
+    loading: 'Loading your sites',
+    newScan: 'New scan',
+    empty: {
+      title: 'No sites yet — start a scan',
+      body: 'Stand where the panel or plant will be, point the camera at the sky and turn once.',
+    },
+    yield: '%{energy} kWh a year',
+    yieldUpperBound: 'up to %{energy} kWh a year',
+    locked: 'Locked',
+    moreActions: 'Rename, duplicate or delete',
+    name: 'Site name',
+    rename: 'Rename',
+    duplicate: 'Duplicate',
+    copyName: 'Copy of %{name}',
+    duplicateFailed: 'The site could not be copied. The phone may be out of space.',
+    deletePrompt: {
+      title: 'Delete “%{name}”?',
+      body: 'Its scan, photos and report are removed from this phone. This cannot be undone.',
+    },
+    search: {
+      label: 'Search sites',
+      placeholder: 'Search sites',
+      noMatchTitle: 'No site matches',
+      noMatchBody: 'Try part of a site’s name, customer, address or notes.',
+    },
+    lockWarning: {
+      title: 'An older site will lock',
+      body: 'The free version keeps your %{siteCount} most recent sites open. One more locks “%{name}”. It stays on this phone, and opens again with Pro or when you delete a newer site.',
+      scan: 'Scan anyway',
+      duplicate: 'Duplicate anyway',
+    },
+    draft: {
+      title: 'You have an unfinished scan',
+      body: 'Everything you mapped is still here.',
+      resume: 'Continue scan',
+      replaceBody: 'Starting a new scan discards the skyline and photos of the unfinished one.',
+      replace: 'Discard and start new',
+    },
+    unreadable: {
+      title: { one: '%{count} site could not be read', other: '%{count} sites could not be read' },
+      body: 'Nothing was deleted. Your other sites are not affected.',
+      action: 'What can I do?',
+      advice:
+        'Updating Sunsill or restoring a backup may bring the data back. If you no longer need it, you can delete it for good.',
+      restore: 'Restore a backup',
+      delete: 'Delete the unreadable data',
+      deleteFailed: 'It could not be deleted. Try again.',
+    },
+    ad: { label: 'Ad', text: 'Keep every site with Sunsill Pro' },
+  },
+  firstLaunch: {
+    tagline: 'See what the sun is worth, anywhere.',
+    features: {
+      paths: { title: 'Sun and moon paths', body: 'Live in your camera, for any date' },
+      yield: { title: 'Solar yield and sun hours', body: 'With the real shade of your spot' },
+      offline: {
+        title: 'Offline and private',
+        body: 'No account, and your sites stay on this phone',
+      },
+    },
+    start: 'Get started',
+    location: {
+      title: 'Where is your sky?',
+      body: 'The sun’s path depends on where you stand. Sunsill uses your location only while you use the app, and it never leaves this phone.',
+      deniedTitle: 'Location is off',
+      deniedBody:
+        'Sunsill still works: you type or paste the coordinates of each spot. You can allow location in your phone’s settings at any time.',
+    },
+    camera: {
+      title: 'See the sun’s path',
+      body: 'The camera shows the paths on the real sky and maps the trees and buildings that shade you. Pictures stay on this phone.',
+      deniedTitle: 'The camera is off',
+      deniedBody:
+        'Sunsill still works: you draw the skyline on a sky diagram. You can allow the camera in your phone’s settings at any time.',
+    },
+  },
+  settings: {
+    title: 'Settings',
+    pro: { offer: 'Unlimited sites and no ads, for one payment', active: 'Active. Thank you!' },
+    newSites: 'Defaults for new sites',
+    defaultKWp: 'System size',
+    defaultPrice: 'Price per kWh',
+    units: 'Units',
+    currency: 'Currency symbol',
+    energyUnit:
+      'Energy is shown in kWh. The symbol applies to all sites; amounts are not converted.',
+    general: 'General',
+    language: { title: 'Language', device: 'Same as phone' },
+    company: {
+      title: 'Company details',
+      subtitle: 'Shown on your reports',
+      name: 'Company name',
+      contact: 'Contact details',
+      hint: 'For example a phone number, email address and website. Both appear at the top of every PDF and image that you export.',
+    },
+    backup: 'Back up and restore',
+    statistics: {
+      title: 'Share anonymous statistics',
+      subtitle: 'Usage counts and crash reports. Never your location, photos or scans.',
+    },
+    privacy: {
+      title: 'Privacy',
+      deviceTitle: 'Your sites stay on this phone',
+      deviceBody:
+        'Scans, photos and locations are never uploaded, and there is no account. They leave the phone only in a report or a backup that you share yourself.',
+      backupTitle: 'No cloud backup',
+      backupBody:
+        'Sunsill’s data is left out of iCloud and Android backups. To move your sites to a new phone, use “Back up and restore”.',
+      statisticsTitle: 'What statistics contain',
+      statisticsBody:
+        'Which screens and features are used, the app’s version and the kind of phone system. After a crash, the name of the error and where in the app it happened. Nothing identifies you or your phone.',
+      adsTitle: 'No tracking',
+      adsBody: 'The only ad is Sunsill’s own, for Pro. No advertising company receives anything.',
+    },
+    about: {
+      title: 'About',
+      version: 'Version %{version}',
+      estimates:
+        'Yields are estimates for planning, not a guarantee. Never look directly at the sun.',
+      data: 'Data',
+      climate: 'Climate',
+      magneticField: 'True north',
+      magneticFieldCredit: 'World Magnetic Model, by NOAA and the British Geological Survey',
+      timeZones: 'Time zones',
+      timeZonesCredit:
+        'IANA time zone database. Borders by Timezone Boundary Builder, © OpenStreetMap contributors (ODbL)',
+      licenses: 'Open-source licences',
+    },
+  },
+  sky: {
+    summary:
+      'Sky diagram with the sun’s paths. %{coverage} of the skyline is mapped, and its highest point is at %{elevation}.',
+    legend: {
+      today: 'Today',
+      june: 'June',
+      december: 'December',
+      blocked: 'In shade',
+      unknown: 'Not scanned',
+      overhang: 'Overhang',
+      deciduous: 'Bare in winter',
+    },
+  },
+  upgrade: {
+    title: 'Sunsill Pro',
+    tagline: 'Keep every site open. Pay once.',
+    lockedSites: {
+      one: 'Pro opens your %{count} locked site again.',
+      other: 'Pro opens your %{count} locked sites again.',
+    },
+    benefits: {
+      sites: {
+        title: 'Unlimited sites',
+        body: 'Open them all, not just the latest %{siteCount}.',
+      },
+      ads: { title: 'No ads', body: 'Nothing between you and your sites.' },
+      once: { title: 'Yours for good', body: 'One payment, no subscription.' },
+    },
+    loadingPrice: 'Getting the price…',
+    buy: 'Buy for %{price}',
+    buying: 'Waiting for the store…',
+    unavailable: {
+      title: 'The store is not available',
+      body: 'Check your connection and try again. Everything else in Sunsill keeps working.',
+    },
+    outcome: {
+      cancelled: { title: 'Purchase cancelled', body: 'You were not charged.' },
+      pending: {
+        title: 'Your payment is waiting for approval',
+        body: 'Once it is approved, tap Buy again to unlock Pro. You pay only once.',
+      },
+      failed: {
+        title: 'The purchase did not go through',
+        body: 'Check your connection and try again. The store never charges twice for Pro.',
+      },
+    },
+    restore: {
+      title: 'Restore with receipt code',
+      code: 'Receipt code',
+      hint: 'You find it on the Sunsill Pro screen of the phone you bought Pro on.',
+      submit: 'Restore Pro',
+      invalid: 'This code does not match a purchase. Check it and try again.',
+      failed: 'The store could not check the code. Check your connection and try again.',
+    },
+    active: {
+      title: 'Pro is active',
+      body: 'Thank you. All your sites are open and the ads are gone.',
+      code: 'Your receipt code',
+      codeHint: 'Keep it somewhere safe. It restores Pro on a new phone.',
+      copy: 'Copy code',
+      copied: 'Copied',
+    },
+  },
+  backup: {
+    title: 'Backup',
+    intro:
+      'Your sites are only on this phone, and not in its cloud backup. A backup file keeps them safe and moves them to a new phone.',
+    siteCount: { one: '%{count} site', other: '%{count} sites' },
+    photoCount: { one: '%{count} photo', other: '%{count} photos' },
+    keepOpen: 'Keep this screen open until it is done.',
+    sizeLimit:
+      'A backup can be up to %{limit}\u00a0GB. It holds the exact location of each site, so share it with care.',
+    create: {
+      title: 'Back up',
+      body: 'One file with every site and photo, locked sites included.',
+      emptyBody: 'There is nothing to back up yet. Scan a site first.',
+      action: 'Create backup',
+      running: 'Creating the backup…',
+      doneTitle: 'Your backup is ready (%{size}\u00a0MB)',
+      doneBody: 'Save the file somewhere other than this phone.',
+      shareAgain: 'Share the file again',
+      errorTitle: 'No backup was made',
+      errors: {
+        cancelled: 'You cancelled the backup.',
+        tooLarge:
+          'Your sites need more than %{limit}\u00a0GB. Delete some photos or sites and try again.',
+        failed: 'The phone may be out of space. Free some up and try again.',
+      },
+      shareFailed: 'The share sheet did not open. Try again.',
+    },
+    restore: {
+      title: 'Restore',
+      body: 'Adds the sites from a backup file. A site that is newer on this phone stays as it is.',
+      action: 'Choose backup file',
+      running: 'Restoring your sites…',
+      doneTitle: 'Backup restored',
+      added: { one: '%{count} site added', other: '%{count} sites added' },
+      updated: { one: '%{count} site updated', other: '%{count} sites updated' },
+      kept: {
+        one: '%{count} site was already up to date',
+        other: '%{count} sites were already up to date',
+      },
+      errorTitle: 'Nothing was changed',
+      errors: {
+        cancelled: 'You cancelled the restore.',
+        tooLarge: 'This file is larger than %{limit}\u00a0GB, so it is not a Sunsill backup.',
+        notBackup:
+          'This is not a Sunsill backup. Choose the ZIP file that Sunsill made, without unpacking it.',
+        damaged:
+          'This backup is damaged or incomplete. Copy or download it again, then try once more.',
+        newerFormat:
+          'This backup is from a newer version of Sunsill. Update the app and try again.',
+        failed:
+          'The file could not be read, or the phone is out of space. Free some up and try again.',
+      },
+    },
+  },
+  scan: {
+    siteName: 'Site %{number}',
+    close: 'Close the scan',
+    dismiss: 'Dismiss',
+    overlaySummary:
+      'Camera view with the sun’s path for the chosen day, for June and for December.',
+    moonLit: '%{percent} lit',
+    readout: {
+      sun: 'Sun: elevation %{elevation}, azimuth %{azimuth}',
+      moon: 'Moon: elevation %{elevation}, azimuth %{azimuth}',
+    },
+    markers: {
+      todayArc: { rise: 'Sunrise %{time}', peak: 'Peak %{time}', set: 'Sunset %{time}' },
+      juneArc: {
+        rise: 'June sunrise %{time}',
+        peak: 'June peak %{time}',
+        set: 'June sunset %{time}',
+      },
+      decemberArc: {
+        rise: 'December sunrise %{time}',
+        peak: 'December peak %{time}',
+        set: 'December sunset %{time}',
+      },
+      moonArc: { rise: 'Moonrise %{time}', peak: 'Moon peak %{time}', set: 'Moonset %{time}' },
+    },
+    toolbar: {
+      mapShade: 'Map shade',
+      moon: 'Moon',
+      align: 'Align',
+      shutter: 'Take a photo (%{photoCount} of %{maxCount} taken)',
+    },
+    time: {
+      scrubber: 'Time of day',
+      now: 'Now',
+      pickDate: '%{time}, %{date}. Choose another date',
+    },
+    map: {
+      coverage: 'Share of the sun’s path that is mapped',
+      tool: 'How to map the shade',
+      tools: { automatic: 'Automatic', trace: 'Trace', edit: 'Edit' },
+      startTracing: 'Start tracing',
+      pauseTracing: 'Pause tracing',
+      traceInstead: 'Trace it instead',
+      standHere: 'Stand where the panel or plant will be',
+      actions: {
+        turnLeft: 'Turn left slowly',
+        turnRight: 'Turn right slowly',
+        tiltUp: 'Tilt the phone up',
+        tiltDown: 'Tilt the phone down',
+        hold: 'Hold still a moment',
+      },
+      missing: {
+        morning: 'The morning sky is still missing',
+        midday: 'The midday sky is still missing',
+        afternoon: 'The afternoon sky is still missing',
+      },
+      done: { title: 'The sun’s path is mapped', body: 'Fix any mistakes with Edit, or tap Done' },
+      rejections: {
+        moved: { title: 'A little slower', body: 'The sky is read while the phone is steady' },
+        blurred: {
+          title: 'The picture is blurred',
+          body: 'Hold still, and check the lens is clean',
+        },
+        rolled: { title: 'Hold the phone upright', body: 'The sky cannot be read sideways' },
+        tooDark: { title: 'Too dark to see the sky', body: 'You can still trace the skyline' },
+        captureFailed: {
+          title: 'The camera is not responding',
+          body: 'You can still trace the skyline',
+        },
+      },
+      skyline: {
+        trace: { title: 'Aim at a roof or treetop', body: 'Then tap the pencil to start tracing' },
+        tracing: { title: 'Follow the skyline', body: 'Keep the circle on its edge' },
+        edit: { title: 'Draw with a finger', body: 'Drag to correct the skyline' },
+      },
+      overhang: {
+        trace: {
+          title: 'Aim at the overhang’s lower edge',
+          body: 'Then tap the pencil to start tracing',
+        },
+        tracing: {
+          title: 'Follow the overhang’s edge',
+          body: 'Everything above the line counts as shade',
+        },
+        edit: {
+          title: 'Draw the overhang’s lower edge',
+          body: 'Everything above the line counts as shade',
+        },
+      },
+    },
+    compass: {
+      hint: 'Opens the compass corrections',
+      status: {
+        aligned: 'Aligned ±%{bound}',
+        good: 'Compass good ±%{bound}',
+        fair: 'Compass fair ±%{bound}',
+        poor: 'Compass poor ±%{bound}',
+        unreliable: 'Compass unreliable',
+        unchecked: 'Compass unchecked',
+      },
+      advice: {
+        aligned: 'The paths are lined up with the real sky. Align again if they drift.',
+        unaligned: 'Even a good compass can be some degrees off. Align for an exact result.',
+        calibration: 'Wave the phone in a figure 8 a few times, or align for an exact result.',
+        interference:
+          'Metal or a magnet nearby is pulling the compass. Step away from it, or align.',
+      },
+      nudge: 'Nudge the paths',
+      nudgeLeft: 'Nudge the paths 1° to the left',
+      nudgeRight: 'Nudge the paths 1° to the right',
+      align: 'Align on the sun or moon',
+    },
+    align: {
+      warning: 'Never look at the sun. Watch only the screen.',
+      sun: {
+        title: 'Put the real sun in the circle',
+        body: 'Hold the phone upright and steady, then tap.',
+        action: 'Align on the sun',
+      },
+      moon: {
+        title: 'Put the real moon in the circle',
+        body: 'Hold the phone upright and steady, then tap.',
+        action: 'Align on the moon',
+      },
+      unavailable: {
+        title: 'Nothing to align on right now',
+        body: 'The sun and moon are below the horizon or straight overhead.',
+        action: 'Nudge by hand',
+      },
+    },
+    notices: {
+      aligned: { title: 'Lined up with the sky', body: 'The shade you have mapped moved with it.' },
+      rolled: { title: 'Hold the phone upright', body: 'Then try again.' },
+      offTarget: {
+        title: 'That does not match the sky',
+        body: 'Check what is in the circle, and that the location and the phone’s clock are right.',
+      },
+      photoLimit: {
+        title: 'All %{maxCount} photos are taken',
+        body: 'Delete one to make room for another.',
+      },
+      photoFailed: {
+        title: 'The photo was not saved',
+        body: 'Try again. If it keeps failing, free up some space.',
+      },
+      interference: {
+        title: 'The compass is disturbed',
+        body: 'Step away from metal and magnets, or tap Align.',
+      },
+      calibration: {
+        title: 'The compass needs calibrating',
+        body: 'Wave the phone in a figure 8.',
+      },
+    },
+    menu: {
+      open: 'More options',
+      close: 'Close the menu',
+      nightMode: 'Night mode',
+      overhang: { title: 'Map an overhang', body: 'A balcony, eave or canopy above' },
+      skyline: { title: 'Map the skyline', body: 'Trees, buildings and hills' },
+      clear: 'Clear the mapped shade',
+      removePhoto: 'Delete the last photo',
+    },
+    fallback: {
+      reasons: {
+        denied: 'The camera is not allowed.',
+        blocked: 'The camera is not allowed.',
+        failed: 'The camera did not start.',
+        noMotion: 'This phone cannot tell where it is pointing, so there is no camera view.',
+      },
+      actions: { denied: 'Allow camera', blocked: 'Phone settings', failed: 'Try again' },
+      hints: {
+        skyline:
+          'Draw your skyline with a finger. The rim is the horizon, the centre is straight up.',
+        overhang: 'Draw the overhang’s edge with a finger. The centre is straight up.',
+      },
+    },
+    otherDraft: {
+      title: 'Another scan is unfinished',
+      body: 'Finish it from your list of sites first, or discard it to scan this site.',
+      discard: 'Discard it and scan',
+      keep: 'Go back',
+    },
+    leave: {
+      title: 'Leave this scan?',
+      body: 'What you have mapped and photographed is not saved to a site until you tap Done.',
+      keepDraft: 'Finish later',
+      discard: 'Discard scan',
+      stay: 'Keep scanning',
+    },
+  },
+  report: {
+    tabs: { label: 'Report sections', yield: 'Yield', sunHours: 'Sun hours', sky: 'Sky' },
+    export: 'Export report',
+    editSite: 'Edit name and location',
+
+    upTo: 'Up to',
+    perYear: 'a year',
+    likelyRange: 'Likely %{low} to %{high}',
+    clearSkyCaption: 'Best case, with no clouds all year',
+    lostToShade: '%{percent} lost to shade',
+    lostToShadeAtLeast: 'At least %{percent} lost to shade',
+    noShadeYet: 'No shade mapped so far',
+    monthYield: '%{month}: %{energy} kWh, %{percent} lost to shade',
+    chartSummary:
+      'Energy for each month. Most in %{bestMonth}, %{bestEnergy} kWh. Least in %{worstMonth}, %{worstEnergy} kWh.',
+    weather: 'Weather',
+    typicalWeather: 'Typical weather',
+    clearSky: 'Clear sky',
+
+    roofFace: 'Roof face',
+    faceNumber: 'Face %{number}',
+    faceYield: '%{energy} kWh a year from this face',
+    faceSize: 'Size of this face',
+    systemSize: 'System size',
+    price: 'Price per kWh',
+    decrease: '%{label}: one degree less',
+    increase: '%{label}: one degree more',
+
+    optimum: {
+      gap: '%{percent} below the best angle',
+      reached: 'At the best angle',
+      angles: 'Best here: tilt %{tilt}, facing %{facing}',
+      flat: 'Best here: lying flat',
+      apply: 'Apply',
+    },
+
+    hoursPerDay: 'hours a day %{inMonth}',
+    hoursPerMonth: '%{hours} in the whole month',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    exposure: { fullSun: 'Full sun', partShade: 'Part shade', shade: 'Shade' },
+    light: { sun: 'Direct sun', partial: 'Some sun', shade: 'In shade' },
+    noSunrise: 'Sun does not rise',
+    gridSummary:
+      'Hours of direct sun a day. Most in %{bestMonth}, %{bestHours}. Least in %{worstMonth}, %{worstHours}.',
+    gridCaption: 'Local clock time, on a cloudless day',
+
+    photos: {
+      title: 'Photos',
+      open: 'Photo %{number}, facing %{bearing}',
+      missing: 'Photo missing',
+      emptyTitle: 'No photos yet',
+      emptyBody: 'Take some during a scan, for the PDF',
+    },
+    rescan: 'Scan again',
+    skylineMapped: '%{percent} of the skyline mapped',
+
+    notice: {
+      partlyMapped: 'Shade partly mapped',
+      sunPathMissing: 'Some sky is still missing',
+      nothingScanned: 'No skyline is scanned yet, so these figures assume open sky.',
+      unscannedShare: '%{percent} of the sun’s path is not scanned and counts as open sky.',
+      sunPathScanned: 'Most of the sun’s path is scanned. The rest of the sky counts as open.',
+      scanNow: 'Scan',
+    },
+
+    links: {
+      roofGroup: 'Your roof',
+      roofFaces: 'Roof faces',
+      roofFacesHint: 'For panels that point in several directions',
+      measureRoof: 'Measure the roof',
+      measureRoofHint: 'Lay the phone on it to get tilt and facing',
+      quote: 'Check a quote',
+      quoteHint: 'Promised energy, cost and payback',
+      detailsGroup: 'Details',
+      solarAccess: 'Solar access',
+      siteDetails: 'Customer and notes',
+      whatIf: 'What if',
+      whatIfHint: 'See what trimming a tree would gain',
+      lightTimes: 'Light times',
+      lightTimesHint: 'Sunrise, golden hour and the moon',
+      shadeGroup: 'Adjust the shade',
+      skyline: 'Edit the skyline',
+      overhang: 'Overhang',
+      overhangHint: 'A balcony, eave or branches above',
+      trees: 'Trees that lose their leaves',
+      horizonFiles: 'Import or export a horizon',
+      horizonFilesHint: 'For PVGIS, PV*SOL and PVsyst',
+    },
+
+    method: {
+      title: 'How this is calculated',
+      weatherTitle: 'Sunshine',
+      shadeTitle: 'Shade',
+      shade:
+        'Sunsill follows the sun through the year and removes the light that your skyline blocks, both direct sun and light from the sky. Trees marked as bare in winter let half of it through. Sky that is not scanned counts as open.',
+      energyTitle: 'Energy',
+      energy:
+        'The light on the panels is multiplied by the system size, and %{loss} is taken off for heat, cables and the inverter. Snow and the extra loss in partly shaded panels are not included.',
+      rangeTitle: 'Likely range',
+      range:
+        'Weather changes from year to year and systems differ, so allow %{range} either way. Clear sky is a best case, not a forecast.',
+      valueTitle: 'Value',
+      value:
+        'Each kWh counts at your price. If you enter the share that you use yourself under “Check a quote”, the rest counts at the export price.',
+      sunHoursTitle: 'Sun hours',
+      sunHours:
+        'The time in which the sun reaches this spot on a cloudless day, averaged over the month. Plant labels mean 6 hours or more by full sun, 3 to 6 by part shade and less than 3 by shade.',
+    },
+  },
+  lightTimes: {
+    title: 'Light times',
+    daylightOnDate: 'Daylight · %{date}',
+    polarDay: 'Sun does not set',
+    polarNight: 'Sun does not rise',
+    remoteTimeZone: 'Times are local to this place, where it is now %{time}.',
+    curveSummary: 'The sun’s elevation through the day. It peaks at %{elevation}.',
+    events: {
+      blueHour: 'Blue hour',
+      goldenHour: 'Golden hour',
+      sunrise: 'Sunrise',
+      solarNoon: 'Solar noon',
+      sunset: 'Sunset',
+      moonrise: 'Moonrise',
+      moonset: 'Moonset',
+    },
+    noonElevation: 'Elevation %{elevation}',
+    period: {
+      range: '%{start} – %{end}',
+      until: 'until %{end}',
+      from: 'from %{start}',
+      allDay: 'All day',
+    },
+    blocked: {
+      partly: 'In shade here %{times}',
+      completely: 'No direct sun here',
+    },
+    directSun: {
+      title: 'Direct sun at this spot',
+      none: 'No direct sun reaches this spot on this day.',
+      sunlit: 'In the sun',
+      filtered: 'Through bare trees',
+      filteredTotal: 'Plus %{duration} through bare trees.',
+      unscanned: 'Part of this day’s sun path is not scanned and counts as open sky.',
+      notMapped: 'Map the shade to see when the sun reaches and leaves this spot.',
+      mapShade: 'Map shade',
+    },
+    moon: {
+      lit: '%{percent} lit',
+      alwaysUp: 'Moon does not set',
+      alwaysDown: 'Moon does not rise',
+      noMoonrise: 'No moonrise on this day',
+      noMoonset: 'No moonset on this day',
+    },
+    moonPhases: {
+      newMoon: 'New moon',
+      waxingCrescent: 'Waxing crescent',
+      firstQuarter: 'First quarter',
+      waxingGibbous: 'Waxing gibbous',
+      fullMoon: 'Full moon',
+      waningGibbous: 'Waning gibbous',
+      lastQuarter: 'Last quarter',
+      waningCrescent: 'Waning crescent',
+    },
+    darkness: {
+      title: 'Astronomical darkness',
+      none: 'The sky does not get fully dark',
+    },
+    datePicker: {
+      title: 'Choose a date',
+      today: 'Today',
+      previousMonth: 'Previous month',
+      nextMonth: 'Next month',
+      previousYear: 'Previous year',
+      nextYear: 'Next year',
+    },
+    today: {
+      title: 'Today at %{name}',
+      invitation: 'Sunrise, golden hour and the moon for any place',
+      startsAt: { goldenHour: 'Golden hour in %{duration}', blueHour: 'Blue hour in %{duration}' },
+      endsAt: { goldenHour: 'Golden hour until %{time}', blueHour: 'Blue hour until %{time}' },
+      continues: { goldenHour: 'Golden light all day', blueHour: 'Blue hour all day' },
+    },
+  },
+  location: {
+    title: 'Location',
+    change: 'Change location',
+    enterCoordinates: 'Enter coordinates',
+    allow: 'Allow location',
+    useMyLocation: 'Use my location',
+    useLastKnown: 'Use last known location',
+    submit: 'Use this location',
+    status: {
+      finding: {
+        title: 'Finding your location',
+        body: 'The sun’s path depends on where you are. Your location stays on this phone.',
+      },
+      unavailable: {
+        title: 'No location signal',
+        body: 'Check that location is switched on and step outside, or enter the coordinates.',
+      },
+      denied: {
+        title: 'Location is not allowed',
+        body: 'The sun’s path depends on where you are. Allow location, or enter the coordinates.',
+      },
+      blocked: {
+        title: 'Location is not allowed',
+        body: 'Allow location for Sunsill in your phone’s settings, or enter the coordinates.',
+      },
+    },
+    age: {
+      minutes: { one: '%{count} minute ago', other: '%{count} minutes ago' },
+      hours: { one: '%{count} hour ago', other: '%{count} hours ago' },
+      days: { one: '%{count} day ago', other: '%{count} days ago' },
+    },
+    coordinates: 'Latitude and longitude',
+    coordinatesHint: 'Type them like 48.137, 11.575, or paste them from a map.',
+    coordinatesError: 'Enter a latitude up to 90, then a longitude up to 180, like 48.137, 11.575.',
+    hemisphere: {
+      lat: 'North or south of the equator',
+      lon: 'East or west of Greenwich',
+      north: 'North',
+      south: 'South',
+      east: 'East',
+      west: 'West',
+    },
+    elevation: 'Height above sea level (optional)',
+    timeZone: 'Time zone',
+    timeZonePending: 'Found from the coordinates',
+    timeZoneSearch: 'Search for a city',
+    timeZoneNoMatch: 'No match. Try the English name of the capital or of a large city nearby.',
+  },
+  photo: {
+    title: 'Photo %{number} of %{total}',
+    subtitle: 'Facing %{bearing} · %{date}',
+    description: 'Photo %{number}, facing %{bearing}',
+    zoomHint: 'Pinch or double-tap to zoom.',
+    select: 'Show photo %{number}',
+    overlay: 'Sun paths',
+    share: 'Share',
+    fileSuffix: 'photo %{number}',
+    delete: {
+      title: 'Delete this photo?',
+      message: 'It is removed from this site and its exports for good. The mapped skyline stays.',
+      confirm: 'Delete photo',
+    },
+    missing: {
+      title: 'This photo is missing',
+      body: 'Its file is no longer on this phone. Delete it here, and take a new one in a rescan.',
+    },
+  },
+  export: {
+    title: 'Export',
+    format: 'Format',
+    formats: { pdf: 'PDF', png: 'Image' },
+    paper: { a4: 'Two pages, A4', letter: 'Two pages, US Letter' },
+    imageHint: 'One PNG picture with the whole report',
+    preview: 'Preview of the report for %{name}',
+    coordinates: 'Show exact coordinates',
+    addressHint: 'The address is still shown.',
+    company: 'Company details',
+    companyHint: 'Shown at the top of the report.',
+    share: { pdf: 'Share PDF', png: 'Share image' },
+    saveImage: 'Save to gallery',
+    working: { pdf: 'Making the PDF…', png: 'Making the image…' },
+    saved: 'Saved to your gallery',
+    denied: {
+      title: 'Sunsill has no access to your gallery',
+      body: 'Allow it to add photos in the phone settings, or share the image instead.',
+    },
+    failed: 'The export did not work',
+    errors: {
+      photos:
+        'One of the photos could not be read. Try again, or delete the photo that does not open.',
+      print:
+        'The phone could not make the PDF. Close other apps and try again, or export an image.',
+      capture: 'The phone could not make the image. Close other apps and try again.',
+      storage: 'The file could not be stored. Free up some space on the phone and try again.',
+      share: 'The share sheet did not open.',
+      gallery: 'The gallery did not take the image. Free up some space, or share it instead.',
+      unknown: 'Something went wrong. Your site is unchanged.',
+    },
+    csv: {
+      site: 'Site',
+      month: 'Month',
+      yield: 'Yield (kWh)',
+      unshadedYield: 'Yield without shade (kWh)',
+      value: 'Value (%{currency})',
+      solarAccess: 'Solar access (%)',
+      sunHoursPerDay: 'Sun hours a day',
+      sunHoursPerMonth: 'Sun hours a month',
+      weather: 'Weather',
+      unscannedSunPath: 'Sun’s path not scanned (%)',
+    },
+    document: {
+      title: 'Solar report',
+      customer: 'Customer',
+      address: 'Address',
+      position: 'Position',
+      typicalRange: 'Likely %{low} to %{high} in typical weather',
+      clearSkyRange: 'Best case, with no clouds all year: %{low} to %{high}',
+      upTo: 'up to %{value}',
+      yearlyValue: 'Value a year',
+      systemSize: 'System size',
+      lostToShade: 'Lost to shade',
+      monthlyTitle: 'Month by month',
+      yield: 'Yield',
+      year: 'Year',
+      rows: {
+        yield: 'Yield, kWh',
+        shadeLoss: 'Lost to shade, kWh',
+        solarAccess: 'Solar access',
+        sunHours: 'Sun hours a day',
+      },
+      roofTitle: 'Roof and panels',
+      roofFace: 'Roof face %{number}',
+      total: 'Total',
+      atOptimum: 'The panels match the best angle for this spot: tilt %{tilt}, facing %{facing}.',
+      belowOptimum:
+        'The panels yield %{gap} less than at the best angle for this spot: tilt %{tilt}, facing %{facing}.',
+      metrics: {
+        solarAccess: {
+          name: 'Solar access',
+          meaning:
+            'Solar access: the share of the sunlight on the panels that is left after shade.',
+        },
+        tof: {
+          name: 'TOF',
+          meaning:
+            'TOF (tilt and orientation factor): sunlight at this angle against the best angle, both without shade.',
+        },
+        tsrf: {
+          name: 'TSRF',
+          meaning:
+            'TSRF (total solar resource fraction): solar access × TOF, shade and angle together.',
+        },
+      },
+      assumptionsTitle: 'Assumptions',
+      lossAssumption:
+        'After heat, wiring and inverter losses, the system delivers %{ratio} of its rated output.',
+      priceAssumption: 'Each kWh is valued at %{price}.',
+      selfUseAssumption:
+        '%{selfUse} of the energy is used on site at %{price} per kWh; the rest earns %{exportPrice}.',
+      rangeAssumption:
+        'Yearly figures are rounded estimates, likely within ±%{range}, and not a guarantee.',
+      skyTitle: 'Sky diagram',
+      skyExplanation:
+        'The whole sky from this spot: the centre is straight up and the rim is the horizon. Grey is trees, buildings and terrain, and the lines are the sun’s paths. %{coverage} of the skyline is mapped.',
+      notesTitle: 'Notes',
+      photosTitle: 'Photos, numbered as in the diagram',
+      sunHoursTitle: 'When the sun reaches this spot',
+      footer: '%{name} · Made with Sunsill',
+      page: 'Page %{number} of %{total}',
+    },
+  },
+  horizonFile: {
+    title: 'Horizon files',
+    export: {
+      title: 'Send the skyline to',
+      pvgis: 'A text file that also suits Forecast.Solar.',
+      pvsol: 'A .hor file to import as the horizon line.',
+      pvsyst: 'A CSV file: clockwise, with 0° in the south.',
+      partlyMapped: '%{coverage} of the skyline is mapped. The rest is written as open sky.',
+      skylineOnly: 'Horizon files cannot hold an overhang or trees that lose their leaves.',
+      unscanned: 'Scan the skyline or import one first.',
+    },
+    monthly: {
+      title: 'For a spreadsheet',
+      action: 'Monthly figures',
+      hint: 'Yield, value, solar access and sun hours as CSV.',
+      fileSuffix: 'monthly',
+    },
+    import: {
+      action: 'Import a horizon file',
+      hint: 'From PVGIS, PV*SOL, PVsyst, SunEye, Stellarium and others.',
+      previewTitle: 'Check the skyline',
+      originTitle: 'Where is 0° in this file?',
+      originBody: 'The file does not say. Choose the picture that matches the site.',
+      origins: { north: '0° is north', south: '0° is south' },
+      points: { one: '%{fileName} · %{count} point', other: '%{fileName} · %{count} points' },
+      yieldChange: '%{after} kWh a year with this skyline, %{before} now.',
+      replacesAll: 'This replaces the site’s whole skyline.',
+      replacesPart: 'The file covers %{coverage} of the skyline. The rest stays as it is.',
+      confirm: 'Use this skyline',
+      done: 'Skyline imported',
+      failed: 'This file was not imported',
+      chooseAnother: 'Choose another file',
+    },
+    errors: {
+      tooLarge: 'It is larger than 1 MB, far more than a horizon file.',
+      notText: 'It is not plain text. Save or export it as a text or CSV file (UTF-8).',
+      noData:
+        'It holds no skyline. Each line needs a direction and an elevation, or just an elevation.',
+      invalidJson: 'It is not a complete PVGIS horizon. Download it again.',
+      invalidNumber: 'Line %{line}: “%{value}” is not a number.',
+      missingValue: 'Line %{line}: a number is missing in “%{value}”.',
+      unexpectedColumns:
+        'Line %{line}: “%{value}” has too many numbers. Keep only direction and elevation, or head those columns Azimuth and Elevation.',
+      ambiguousComma:
+        'Line %{line}: “%{value}” could be one number or two. Use decimal points, or semicolons between the columns.',
+      azimuthOutOfRange: 'Line %{line}: the direction %{value} is beyond 360°.',
+      elevationOutOfRange:
+        'Line %{line}: the elevation %{value} is beyond 90°. Check that each line has the direction first, then the elevation.',
+      unreadable: 'The phone could not open it. If it is in cloud storage, download it first.',
+    },
+  },
+  climate: {
+    modelledSource:
+      'Yearly sunshine comes from satellite data and weather models (%{source}); the months are estimated from the yearly total.',
+    satelliteSource: 'Monthly sunshine comes from satellite measurements (%{source}, %{period}).',
+    estimatedMonths: 'Months are estimated from the yearly total',
+  },
+  roof: {
+    title: 'Roof faces',
+    total: '%{size} in total',
+    explanation:
+      'Enter each side of the roof that gets panels. An east-west roof is two faces. All faces share this site’s skyline.',
+    add: 'Add a roof face',
+    remove: 'Remove face %{number}',
+    limit: 'A site can have %{max} roof faces.',
+    measure: {
+      title: 'Measure the roof',
+      instructions:
+        'Lay the phone flat on the roof or a panel, or hold it against a rafter. It can point any way. Stay where you can stand safely.',
+      use: 'Use these angles',
+      delayed: 'Measure in %{seconds} seconds',
+      delayedHint: 'Can’t see the screen? The phone vibrates when it has measured.',
+      counting: 'Hold the phone in place… %{seconds}',
+      again: 'Measure again',
+      flat: 'Flat',
+      interference:
+        'Metal nearby is disturbing the compass. The tilt is right, but check the facing on a map.',
+      poorCompass: 'The compass needs calibrating. Move the phone in a figure 8 first.',
+      noSensorTitle: 'This phone cannot measure angles',
+      noSensorBody: 'It has no motion sensor. Set tilt and facing with the sliders.',
+    },
+  },
+  quote: {
+    title: 'Check a quote',
+    intro:
+      'Type the figures from the quote. Sunsill compares them with its own estimate for %{size} on this spot.',
+    energy: 'Quoted energy a year',
+    price: 'Total price',
+    verdict: {
+      none: 'Sunsill expects %{energy} kWh a year',
+      within: 'The quote is realistic',
+      above: 'The quote looks too high',
+      below: 'The quote is cautious',
+    },
+    verdictBody: {
+      none: 'A realistic quote lies between %{low} and %{high} kWh.',
+      within: 'It is within the likely range of %{low} to %{high} kWh a year.',
+      above:
+        'It is above the likely range of %{low} to %{high} kWh a year. Ask the installer how shade was counted.',
+      below:
+        'It is below the likely range of %{low} to %{high} kWh a year. Check that it is for the same system size.',
+    },
+    upperBound:
+      'Part of the sun’s path is not scanned and counts as open sky, so the real yield can be lower.',
+    quoteMarker: 'Quote',
+    yearlyValue: 'Value a year',
+    costPerKWp: 'Cost per kWp',
+    payback: 'Pays back in',
+    quotedPayback: 'By the quote’s own figure',
+    years: '%{years} years',
+    paybackNote:
+      'Payback is the price divided by the yearly value, without interest, subsidies or price changes.',
+    selfUse: {
+      title: 'If you sell part of the power',
+      share: 'Share you use yourself',
+      exportPrice: 'Price per kWh sold',
+      note: 'Optional. Without a share, every kWh is worth %{price}. With it, the report’s yearly value changes too.',
+    },
+  },
+  details: {
+    title: 'Customer and notes',
+    customer: 'Customer',
+    address: 'Address',
+    notes: 'Notes',
+    hint: 'These appear in the exported report, and you can search your sites by them.',
+    solarAccess: {
+      title: 'Solar access',
+      unit: 'a year',
+      explanation: 'Sunlight on the panels with shade, as a share of the sunlight without it.',
+      tof: 'Tilt and orientation factor (TOF)',
+      tofExplanation:
+        'Sunlight at this tilt and facing, as a share of the best angle’s, both without shade.',
+      tsrf: 'Total solar resource fraction (TSRF)',
+      tsrfExplanation: 'Solar access × TOF: the share of the best possible sunlight that arrives.',
+      byFace: 'By roof face',
+      faceFigures: 'Solar access %{solarAccess} · TOF %{tof} · TSRF %{tsrf}',
+    },
+  },
+  shadeTools: {
+    title: 'Edit the shade',
+    layers: { skyline: 'Skyline', overhang: 'Overhang', trees: 'Trees' },
+    hints: {
+      skyline:
+        'Drag along the top of what surrounds you. The rim is the horizon and the centre is straight up.',
+      overhang:
+        'Drag along the edge of a balcony, eave or canopy above you. Everything higher counts as shade.',
+      trees:
+        'Drag across trees that lose their leaves. From %{firstMonth} to %{lastMonth} they let half the light through.',
+    },
+    draw: 'Draw',
+    erase: 'Erase',
+    traceOverhang: 'Trace with the camera',
+    whatIf: {
+      title: 'What if',
+      hint: 'Drag across a tree or wall at the height you would cut it to. Your scan stays as it is.',
+      sunPerDay: 'sun a day',
+      valuePerYear: 'a year',
+      reset: 'Start over',
+      unscannedTitle: 'No shade to remove',
+      unscannedBody: 'Map the skyline first, then see what trimming a tree would gain.',
+      scan: 'Map the shade',
+    },
+  },
+  diagnostics: {
+    title: 'Sensor check',
+    note: 'Hold the phone upright, as for a scan. These readings help when the paths do not line up with the sky.',
+    heading: 'Heading from true north',
+    roll: 'Sideways tilt',
+    declination: 'Magnetic declination',
+    compassAccuracy: 'Compass accuracy',
+    sensorRate: 'Sensor rate',
+    focalLength: 'Lens (35 mm equivalent)',
+    fieldOfView: 'Field of view on this screen',
+    captureTime: 'Capture time',
+    pitchCorrection: 'Height correction from Align',
+    resetPitchCorrection: 'Reset the height correction',
+    timeCapture: 'Time a capture',
+    unavailable: 'Not available',
+    noLocation: 'Without a location, the heading is from magnetic north.',
+    noCamera: 'The camera is not available, so its readings are missing.',
+  },
 }

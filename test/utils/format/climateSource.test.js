@@ -1,10 +1,8 @@
-import { I18n } from 'i18n-js'
-import climate from '../../../localization/en/climate'
+import { createTranslate } from '../../../localization/i18n'
 import { getClimateProvenance } from '../../../utils/climate/climateGrid'
 import { describeClimateSource } from '../../../utils/format/climateSource'
 
-const i18n = new I18n({ en: { climate } })
-const translate = (key, values) => i18n.t(key, values)
+const translate = createTranslate('en')
 
 test('a modelled grid says that its months are estimated', () => {
   const sentence = describeClimateSource(translate, {
