@@ -1,9 +1,10 @@
 import { useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useTouchPoint } from '../hooks/useTouchPoint'
 import { createPolarProjection } from '../utils/drawing/polarProjection'
 import SkyDiagram from './SkyDiagram'
 
-// box-only keeps locationX and locationY relative to the surface.
+// box-only makes the surface itself the target of a touch.
 const styles = StyleSheet.create({ surface: { alignSelf: 'center', pointerEvents: 'box-only' } })
 
 /**
@@ -12,16 +13,17 @@ const styles = StyleSheet.create({ surface: { alignSelf: 'center', pointerEvents
  */
 export default function SkyEditor({ onStrokeStart, onStroke, onStrokeEnd, ...diagramProps }) {
   const lastDirectionRef = useRef(null)
+  const { startTouch, getTouchPoint } = useTouchPoint()
 
-  function handleMove({ nativeEvent }) {
+  function handleMove(event) {
     const projection = createPolarProjection({ size: diagramProps.size, hasLabels: true })
-    const point = { x: nativeEvent.locationX, y: nativeEvent.locationY }
-    const direction = projection.unprojectPoint(point)
+    const direction = projection.unprojectPoint(getTouchPoint(event))
     onStroke(lastDirectionRef.current ?? direction, direction)
     lastDirectionRef.current = direction
   }
 
   function handleGrant(event) {
+    startTouch(event)
     lastDirectionRef.current = null
     onStrokeStart?.()
     handleMove(event)

@@ -4,6 +4,7 @@ import { createEmptyObstruction } from '../../utils/shade/obstruction'
 import { pressControl } from '../support/controls'
 import { readYearlyKWh, renderReport } from '../support/siteReport'
 import { readSavedSite } from '../support/storedSites'
+import { dragFinger } from '../support/touch'
 
 const EDITOR_SIZE = 340
 const obstruction = { ...createEmptyObstruction(), horizon: new Array(360).fill(35) }
@@ -20,14 +21,9 @@ async function openTool(tabName, toolName) {
 
 function drawAcrossSouth(elevationDeg) {
   const { projectDirection } = createPolarProjection({ size: EDITOR_SIZE, hasLabels: true })
-  const emitTouch = (eventName, azimuthDeg) => {
-    const { x, y } = projectDirection({ azimuthDeg, elevationDeg })
-    const nativeEvent = { locationX: x, locationY: y }
-    fireEvent(screen.getByTestId('sky-editor'), eventName, { nativeEvent })
-  }
-  emitTouch('responderGrant', 120)
-  emitTouch('responderMove', 240)
-  emitTouch('responderRelease', 240)
+  const points = [120, 240].map((azimuthDeg) => projectDirection({ azimuthDeg, elevationDeg }))
+  dragFinger(screen.getByTestId('sky-editor'), ...points)
+  fireEvent(screen.getByTestId('sky-editor'), 'responderRelease')
 }
 
 async function readYieldAfterDone() {
