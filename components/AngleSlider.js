@@ -1,20 +1,19 @@
-import Slider from '@react-native-community/slider'
 import { memo, useCallback, useLayoutEffect, useRef } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
 import { usePalette } from '../hooks/usePalette'
 import { useTranslation } from '../hooks/useTranslation'
 import { clamp, normalizeAzimuth } from '../utils/angles'
+import AccessibleSlider from './AccessibleSlider'
 import AppText from './AppText'
 import Icon from './Icon'
 import PressableScale from './PressableScale'
-import { MIN_TOUCH_SIZE } from './theme'
 
 const THUMB_SIZE = 20
+const SCREEN_READER_STEP_DEG = 5
 /** From each end of the slider to the thumb's centre at that end. Android pads its SeekBar. */
 const TRACK_INSET = Platform.select({ android: 16, default: THUMB_SIZE / 2 })
 
 const styles = StyleSheet.create({
-  slider: { height: MIN_TOUCH_SIZE },
   markTrack: { ...StyleSheet.absoluteFill, marginHorizontal: TRACK_INSET, pointerEvents: 'none' },
   mark: { width: 3, height: 16, marginLeft: -1.5, marginTop: 14, borderRadius: 1.5 },
 })
@@ -95,18 +94,16 @@ function AngleSlider({
           onStep={handleStep}
         />
         <View className="flex-1">
-          <Slider
-            tapToSeek
-            accessibilityLabel={label}
-            accessibilityValue={{ text: valueText }}
+          <AccessibleSlider
+            label={label}
+            valueText={valueText}
             maximumValue={maxDeg}
-            step={1}
             value={valueDeg}
             thumbSize={THUMB_SIZE}
             thumbTintColor={palette.primary}
             minimumTrackTintColor={palette.accent}
             maximumTrackTintColor={palette.raised}
-            style={styles.slider}
+            onAdjust={(sign) => handleStep(sign * SCREEN_READER_STEP_DEG)}
             onSlidingStart={handleSlidingStart}
             onValueChange={handleValueChange}
             onSlidingComplete={handleSlidingComplete}

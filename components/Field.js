@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react'
 import { Pressable, TextInput, View } from 'react-native'
+import { useAnnouncement } from '../hooks/useAnnouncement'
 import { usePalette } from '../hooks/usePalette'
 import AppText from './AppText'
 import { fonts } from './theme'
@@ -13,6 +14,7 @@ export default function Field({ label, unit, error, hint, containerStyle, onBlur
   const inputRef = useRef(null)
   const [isFocused, setIsFocused] = useState(false)
   const restingBorderColor = isFocused ? palette.accent : palette.hairline
+  useAnnouncement(error)
 
   function handleBlur() {
     setIsFocused(false)

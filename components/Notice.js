@@ -1,4 +1,5 @@
 import { View } from 'react-native'
+import { useAnnouncement } from '../hooks/useAnnouncement'
 import { usePalette } from '../hooks/usePalette'
 import AppText from './AppText'
 import Button from './Button'
@@ -15,10 +16,12 @@ const KINDS = {
 export default function Notice({ kind = 'info', icon, title, body, actionLabel, onAction }) {
   const palette = usePalette()
   const { icon: defaultIcon, tone, surface } = KINDS[kind]
+  const isAlert = kind === 'danger'
+  useAnnouncement(isAlert && [title, body].filter(Boolean).join('. '))
   return (
     <View
-      role={kind === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isAlert ? 'alert' : undefined}
+      aria-live={isAlert ? undefined : 'polite'}
       className="flex-row gap-3 rounded-2xl p-3.5"
       style={{ backgroundColor: palette[surface] }}
     >

@@ -1,8 +1,7 @@
-import { Image } from 'expo-image'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useServices } from '../../hooks/useServices'
 import DrawingView from '../DrawingView'
+import StoredPhoto from '../StoredPhoto'
 
 const FRAME_STYLE = { overflow: 'hidden', justifyContent: 'center' }
 
@@ -18,7 +17,6 @@ export default function OverlaidPhoto({
   onSettled,
   ...imageProps
 }) {
-  const { files } = useServices()
   const [isMissing, setIsMissing] = useState(false)
 
   function handleError() {
@@ -29,9 +27,9 @@ export default function OverlaidPhoto({
   if (isMissing) return <View style={[FRAME_STYLE, style]}>{fallback}</View>
   return (
     <View testID="photo-frame" style={[FRAME_STYLE, style]}>
-      <Image
+      <StoredPhoto
         testID="scan-photo"
-        source={{ uri: files.getUri(photo.path) }}
+        path={photo.path}
         contentFit="cover"
         loading="eager"
         style={StyleSheet.absoluteFill}

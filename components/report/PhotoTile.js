@@ -1,16 +1,14 @@
-import { Image } from 'expo-image'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useFormatter } from '../../hooks/useFormatter'
-import { useServices } from '../../hooks/useServices'
 import { useTranslation } from '../../hooks/useTranslation'
 import AppText from '../AppText'
 import Icon from '../Icon'
 import PressableScale from '../PressableScale'
+import StoredPhoto from '../StoredPhoto'
 
 /** `number` is the photo's mark on the sky diagram. */
 export default function PhotoTile({ photo, number, onPress }) {
-  const { files } = useServices()
   const translate = useTranslation()
   const formatter = useFormatter()
   const [isMissing, setIsMissing] = useState(false)
@@ -30,9 +28,9 @@ export default function PhotoTile({ photo, number, onPress }) {
           </AppText>
         </View>
       ) : (
-        <Image
+        <StoredPhoto
           testID="report-photo"
-          source={{ uri: files.getUri(photo.path) }}
+          path={photo.path}
           contentFit="cover"
           style={StyleSheet.absoluteFill}
           onError={() => setIsMissing(true)}

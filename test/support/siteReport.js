@@ -40,8 +40,8 @@ export function readChartPaths() {
 
 /** Moves the slider's thumb without lifting the finger, and returns the function that lifts it. */
 export function dragSlider(label, valueDeg) {
-  const emitEvent = (name) =>
-    fireEvent(screen.getByLabelText(label), name, { nativeEvent: { value: valueDeg } })
+  const slider = screen.getByLabelText(label).findByType('RNCSlider')
+  const emitEvent = (name) => fireEvent(slider, name, { nativeEvent: { value: valueDeg } })
   emitEvent('RNCSliderSlidingStart')
   emitEvent('RNCSliderValueChange')
   return () => emitEvent('RNCSliderSlidingComplete')
