@@ -11,6 +11,8 @@ module.exports = {
   theme: {
     extend: {
       colors,
+      // On a phone, NativeWind's preset makes border-hairline a width as well.
+      borderColor: { faint: colors.hairline },
       borderRadius: { card: `${radii.card}px`, control: `${radii.control}px` },
     },
   },

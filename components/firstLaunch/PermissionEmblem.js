@@ -4,7 +4,7 @@ import Icon from '../Icon'
 /** An icon inside rings of light, or of grey when the permission is denied. */
 export default function PermissionEmblem({ icon, isDenied }) {
   const ringClassName = `items-center justify-center rounded-full border p-6 ${
-    isDenied ? 'border-hairline' : 'border-accentTint'
+    isDenied ? 'border-faint' : 'border-accentTint'
   }`
   return (
     <View className={`mb-4 ${ringClassName}`}>

@@ -48,7 +48,7 @@ function SiteRow({ site, onOpen, onShowActions }) {
       accessibilityActions={[{ name: 'longpress', label: translate('sites.moreActions') }]}
       onAccessibilityAction={() => onShowActions(site)}
       pressedScale={0.98}
-      className="flex-row items-center gap-3.5 rounded-card border border-hairline bg-card p-3 pr-4"
+      className="flex-row items-center gap-3.5 rounded-card border border-faint bg-card p-3 pr-4"
       onPress={() => onOpen(site, isLocked)}
       onLongPress={() => onShowActions(site)}
     >
