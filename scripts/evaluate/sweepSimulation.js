@@ -15,12 +15,12 @@ const FRAME_HEIGHT_PX = 160
 const FOCAL_LENGTH_35_MM = 26
 const FOCAL_LENGTH_PX = 120.2
 const SUPERSAMPLING = 2
-const JPEG_QUALITY = 80
+const JPEG_QUALITY = 90
 
 // With the steadiness window and one tick per analysis step, a frame takes one second.
 const TICK_MS = 20
 const CAPTURE_MS = 400
-const DOWNSCALE_MS = 220
+const DOWNSCALE_MS = 200
 const GUIDANCE_INTERVAL_MS = 200
 const TIMEOUT_MS = 120000
 

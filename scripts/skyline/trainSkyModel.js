@@ -6,7 +6,7 @@ import { fitSkyModel } from './modelFitting'
 import { generateTrainingScene } from './scenes/trainingScene'
 
 const OUTPUT_PATH = 'assets/skyline/skyModel.json'
-const SETTINGS = { sceneCount: 4000, unitCount: 24, stepCount: 40000, seed: 1 }
+const SETTINGS = { sceneCount: 5000, unitCount: 24, stepCount: 60000, seed: 1 }
 
 function getScene(index) {
   if (index > 0 && index % 500 === 0)

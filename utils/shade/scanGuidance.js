@@ -8,7 +8,7 @@ const COMPLETE_COVERAGE_PCT = 99.5
 const AZIMUTH_TOLERANCE_DEG = 10
 /** The frame is about 67° high, so a camera at this elevation sees from -13° to 53°. */
 const DEFAULT_ELEVATION_DEG = 20
-const MAX_ELEVATION_DEG = 60
+const MAX_ELEVATION_DEG = 65
 /** While turning, only a camera that would miss the skyline altogether is corrected. */
 const TURNING_ELEVATION_TOLERANCE_DEG = 22
 const AIMING_ELEVATION_TOLERANCE_DEG = 12

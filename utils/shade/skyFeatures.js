@@ -82,5 +82,5 @@ export function computeSkyFeatures(image) {
     maxBlueBelow: getMaxBelow(blue, cells),
     maxBluenessBelow: getMaxBelow(blueness, cells),
   }
-  return { width, height, planes, frame }
+  return { width, height, planes, frame, topEdges: edges.topEdges }
 }

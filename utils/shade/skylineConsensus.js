@@ -16,6 +16,8 @@ const INLIER_TOLERANCE_DEG = 3
 const OVERHEAD_ELEVATION_DEG = 80
 /** Sky that reaches this low counts as reaching the ground. */
 const OPEN_ELEVATION_DEG = 1
+/** After this many looks above a bound without finding an edge, the bound is the best estimate. */
+const MAX_HIGHER_LOOK_COUNT = 3
 /** Narrower gaps, such as a pole that leaves the frame, are not worth sending the user back. */
 const MAX_GAP_WIDTH = 3
 
@@ -66,7 +68,13 @@ export function resolveAzimuth(votes) {
   const elevationDeg = averageInliers(votes, obstructionDeg)
   if (elevationDeg !== null) return { elevationDeg }
   if (obstructionDeg >= OVERHEAD_ELEVATION_DEG) return { elevationDeg: ZENITH_DEG }
-  return { lowerBoundDeg: obstructionDeg }
+  const higherLookCount = votes.filter(
+    ({ topDeg, bottomDeg }) =>
+      bottomDeg < obstructionDeg && topDeg > obstructionDeg + INLIER_TOLERANCE_DEG,
+  ).length
+  return higherLookCount >= MAX_HIGHER_LOOK_COUNT
+    ? { elevationDeg: obstructionDeg }
+    : { lowerBoundDeg: obstructionDeg }
 }
 
 function findNearestMeasured(horizon, index, step) {

@@ -6,7 +6,7 @@ import { findSkylinePath, snapPathToEdges } from './skylinePath'
 /** The long side, in pixels, of the images that the model is trained on. */
 export const ANALYSIS_LENGTH_PX = 160
 
-const CELLS_PER_STEP = 2400
+export const CELLS_PER_STEP = 1200
 
 /** Runs a generator to its end without pausing, and returns its result. */
 export function runAllSteps(steps) {

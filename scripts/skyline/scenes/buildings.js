@@ -48,7 +48,7 @@ function paintRoof(random, { canvas, lighting }, [leftCorner, rightCorner], haze
 /** One or two walls in perspective under a flat, hipped or gabled roof. */
 export function paintBuilding(random, scene, { x, baseY, width, height, haze }) {
   const storeyHeight = Math.max(5, height / random.getLogUniform(1.5, 12))
-  const lean = height * random.getUniform(0, 0.08)
+  const lean = Math.min(height, width) * random.getLogUniform(0.005, 0.2)
   const cornerX = x + width * random.pickItem([0.5, random.getUniform(-0.4, 0.4)])
   const topY = baseY - height
   for (const side of [-1, 1]) {
@@ -89,7 +89,7 @@ export function paintWires(random, { canvas, horizonY }) {
   }
   const startY = random.getUniform(0, Math.min(horizonY, canvas.height))
   const rise = 0.35 * canvas.width * random.getNormal()
-  for (let count = random.getInteger(1, 4); count > 0; count--) {
+  for (let count = random.getInteger(1, 6); count > 0; count--) {
     const y = startY + 20 * random.getNormal()
     paintLine(canvas, [0, y], [canvas.width, y + rise + 15 * random.getNormal()], 1, shader, false)
   }

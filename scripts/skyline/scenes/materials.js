@@ -15,6 +15,7 @@ const WALL_COLORS = [
   [0.68, 0.76, 0.66],
   [0.42, 0.38, 0.35],
 ]
+const WHITE_WALL_SHARE = 0.14
 /** A wall in shade is lit by the sky alone, which is bluer than sunlight. */
 const SHADE_TINT = [0.6, 0.64, 0.72]
 
@@ -34,7 +35,7 @@ export function pickShadeTint(random) {
 
 export function createMottledShader(random, baseColor, featureSize, amount, stretchX = 1) {
   const noise = createNoise(random, featureSize, stretchX)
-  const color = jitterColor(random, baseColor, 0.03)
+  const color = jitterColor(random, baseColor, 0.02)
   return (x, y, result) => setColor(result, color, Math.max(0.1, 1 + amount * noise(x, y)))
 }
 
@@ -78,12 +79,17 @@ export function createWallShader(random, lighting, storeyHeight, slope) {
   if (random.hasChance(0.27))
     return createPhotoShader(random, 'facade', random.getLogUniform(0.7, 3))
   if (random.hasChance(0.12)) return createGlassShader(random, lighting, storeyHeight, slope)
-  const wallColor = random.pickItem(WALL_COLORS)
+  const isWhite = random.hasChance(WHITE_WALL_SHARE)
+  // A white wall in the sun is as bright as the sky at the horizon, whatever the exposure.
+  const whiteLevel = (lighting.horizon[1] * random.getUniform(0.88, 1.08)) / lighting.gain
+  const wallColor = isWhite
+    ? [1.02 * whiteLevel, whiteLevel, 0.98 * whiteLevel]
+    : random.pickItem(WALL_COLORS)
   const wallShader = createMottledShader(
     random,
     wallColor,
     random.getLogUniform(8, 150),
-    random.getLogUniform(0.01, 0.1),
+    random.getLogUniform(0.006, isWhite ? 0.03 : 0.1),
   )
   if (random.hasChance(0.15)) return wallShader
   const windowGain = random.getUniform(0.15, 0.65)

@@ -11,6 +11,12 @@ const PALETTES = {
     [0.97, 0.97, 0.98],
     [0.6, 0.65, 0.75],
   ],
+  darkBlue: [
+    [0.08, 0.24, 0.48],
+    [0.35, 0.55, 0.75],
+    [0.9, 0.92, 0.95],
+    [0.5, 0.57, 0.68],
+  ],
   blue: [
     [0.38, 0.58, 0.88],
     [0.76, 0.86, 0.95],
@@ -103,7 +109,7 @@ function createCloudLayer(random, { lighting, horizonY, canvas, unit }) {
   const shading = createNoise(random, random.getLogUniform(0.15, 0.6) * unit, 1.8)
   const threshold = random.getUniform(-1.6, 1.2)
   const softness = random.getLogUniform(0.3, 3)
-  const shadeAmount = random.getUniform(0.05, 0.55)
+  const shadeAmount = random.getUniform(0.05, 0.65)
   const perspective = random.getUniform(0.25, 1.2) * unit
   return (x, y, color) => {
     const distance = (perspective + unit / 2) / (Math.max(0, horizonY - y) + perspective)

@@ -20,6 +20,7 @@ const SETTINGS = [
   { name: 'suburb', counts: [3, 9], heights: [0.1, 0.5], treeShare: 0.5 },
   { name: 'street', counts: [2, 7], heights: [0.25, 1], treeShare: 0.2 },
   { name: 'monument', counts: [1, 4], heights: [0.3, 0.8], treeShare: 0.15 },
+  { name: 'closeUp', counts: [1, 2], heights: [0.5, 1.1], treeShare: 0.1 },
   { name: 'park', counts: [2, 7], heights: [0.2, 1], treeShare: 0.85 },
 ]
 
@@ -43,6 +44,13 @@ function paintObjects(random, scene, haze) {
   }
 }
 
+/** The crown of a tree that stands beside the camera and hangs into the top of the frame. */
+function paintCanopy(random, scene) {
+  const height = random.getUniform(0.2, 0.6) * scene.unit
+  const x = random.getUniform(0, scene.canvas.width)
+  paintLeafyTree(random, scene, { x, baseY: 0.55 * height, width: 1.3 * height, height, haze: 0 })
+}
+
 function paintScene(random, canvas) {
   const horizonY = canvas.height * random.getUniform(0.3, 1.1)
   const scene = {
@@ -59,7 +67,8 @@ function paintScene(random, canvas) {
   paintGround(random, scene, haze)
   paintObjects(random, scene, haze)
   if (random.hasChance(0.5)) paintStreetObjects(random, scene)
-  if (random.hasChance(0.2)) paintWires(random, scene)
+  if (random.hasChance(0.06)) paintCanopy(random, scene)
+  if (random.hasChance(0.25)) paintWires(random, scene)
   if (random.hasChance(0.2)) paintSunGlare(random, scene)
 }
 

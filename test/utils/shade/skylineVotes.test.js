@@ -80,6 +80,12 @@ describe('resolveSkyline', () => {
     )
   })
 
+  test('settles on the bound when repeated looks above it find no edge', () => {
+    const lowFrames = createRange(5).map(() => createObservation(90))
+    const highFrames = createRange(3).map(() => createObservation(0, HIGH_VIEW))
+    expect(resolveObservations(...lowFrames, ...highFrames).horizon[180]).toBe(50)
+  })
+
   test('closes the sky where an obstruction reaches overhead', () => {
     expect(resolveObservations(createObservation(90, HIGH_VIEW)).horizon[180]).toBe(90)
   })
