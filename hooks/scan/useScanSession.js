@@ -1,7 +1,10 @@
 import { useState } from 'react'
+import { getAzimuthDifference } from '../../utils/angles'
+import { getMagneticField } from '../../utils/orientation/declination'
 import { useCompassStatus } from '../useCompassStatus'
 import { useIsScreenActive } from '../useIsScreenActive'
 import { useKeepAwake } from '../useKeepAwake'
+import { useServices } from '../useServices'
 import { useTruePose } from '../useTruePose'
 import { useCalibration } from './useCalibration'
 import { useCameraAccess } from './useCameraAccess'
@@ -25,6 +28,7 @@ function getFallbackReason(cameraStatus, hasMotionSensor) {
  * coordinates. `fallbackReason` (denied, blocked, failed or noMotion) replaces the camera view.
  */
 export function useScanSession({ siteId, shouldResumeDraft, initialTool }) {
+  const { clock } = useServices()
   const origin = useScanOrigin({ siteId, shouldResumeDraft })
   const { site, resumedDraft } = origin
   const [location, setLocation] = useState(origin.location)
@@ -46,6 +50,7 @@ export function useScanSession({ siteId, shouldResumeDraft, initialTool }) {
     isActive: isActive && hasCamera,
     headingOffsetDeg,
   })
+  const fallbackReason = getFallbackReason(cameraAccess.status, hasMotionSensor)
   const isCameraRunning = isActive && hasCamera && hasMotionSensor
   const compass = useCompassStatus({ magneticField, isActive: isCameraRunning, isAligned })
   useKeepAwake(isCameraRunning)
@@ -65,20 +70,34 @@ export function useScanSession({ siteId, shouldResumeDraft, initialTool }) {
   })
   const mode = useScanMode({ initialTool, isInterrupted: !isActive || exit.isConfirming })
 
-  /** Changes the compass correction, and keeps what is already measured on the same scenery. */
-  function correctCompass(change, source) {
-    calibration.applyChange(change, source)
+  /** Keeps what is already measured on the same scenery when the pose's correction changes. */
+  function correctMeasurements(change) {
     shade.correct(change)
     photos.correct(change)
   }
 
+  function correctCompass(change, source) {
+    calibration.applyChange(change, source)
+    correctMeasurements(change)
+  }
+
+  /** The declination is part of the camera's heading. Shade drawn on the diagram has none. */
+  function changeLocation(nextLocation) {
+    if (magneticField && !fallbackReason) {
+      const { declinationDeg } = getMagneticField(nextLocation, clock.getNow())
+      const headingDeg = getAzimuthDifference(declinationDeg, magneticField.declinationDeg)
+      correctMeasurements({ headingDeg, pitchDeg: 0 })
+    }
+    setLocation(nextLocation)
+  }
+
   return {
     location,
-    setLocation,
+    setLocation: changeLocation,
     isLoading: cameraAccess.status === 'checking',
     isCameraRunning,
     hasOtherDraft: draft.hasOtherDraft,
-    fallbackReason: getFallbackReason(cameraAccess.status, hasMotionSensor),
+    fallbackReason,
     cameraAccess,
     preview,
     tracker,

@@ -90,6 +90,19 @@ test('alignment turns the skyline and the photos that are already mapped', async
   ])
 })
 
+test('a corrected location turns what is mapped by the change in declination', async () => {
+  const services = createPhoneServices()
+  services.location.setFix({ ...CAPE_TOWN, lat: -CAPE_TOWN.lat })
+  await openScan({ services })
+  await traceSkyline(services, [130, 150], 20, CAPE_TOWN)
+  await takePhoto(0)
+  await press('scan.menu.open', 'location.change', 'location.hemisphere.south', 'location.submit')
+
+  const { obstruction, photos } = await finishScan(services)
+  expect([128, 131, 149, 152].map((index) => obstruction.horizon[index])).toEqual([-5, 20, 20, -5])
+  expect(photos).toMatchObject([{ azimuthDeg: expect.closeTo(150) }])
+})
+
 test('an alignment survives an interruption of the scan', async () => {
   const services = await openScan()
   await traceSkyline(services, [130, 150], 20)
