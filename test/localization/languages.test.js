@@ -91,6 +91,8 @@ test.each([
 })
 
 test("a user's text is not read as a placeholder or a pattern", () => {
-  const name = '%{siteCount} $& $1'
-  expect(createTranslate('en')('sites.lockWarning.body', { name, siteCount: 3 })).toContain(name)
+  // The text has %{fileName} before %{count}, so a second pass would replace this placeholder.
+  const fileName = '%{count} $& $1 _#$#_'
+  const text = createTranslate('en')('horizonFile.import.points', { fileName, count: 3 })
+  expect(text).toBe(`${fileName} · 3 points`)
 })
