@@ -37,12 +37,13 @@ function readPvgisJson(text) {
       elevationDeg: parseAngleCell(String(point.H_hor)),
     }))
     if (points.every((point) => point.azimuthDeg !== null && point.elevationDeg !== null)) {
+      points.forEach(assertAngleRanges)
       return { points, azimuthOrigin: 'south' }
     }
   } catch {
-    // A syntax error and a missing field have the same remedy, and are reported below.
+    // A syntax error, a missing field and an angle out of range have the same remedy.
   }
-  const description = 'Expected valid JSON with numbers in outputs.horizon_profile[].A and .H_hor'
+  const description = 'Expected valid JSON with angles in outputs.horizon_profile[].A and .H_hor'
   throw new HorizonFileError('invalidJson', description)
 }
 

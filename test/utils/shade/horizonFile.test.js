@@ -180,6 +180,7 @@ describe('errors', () => {
     ['30,5\n10,2\n20,7', { code: 'ambiguousComma', lineNumber: 1, value: '30,5' }],
     ['{"outputs": {', { code: 'invalidJson' }],
     ['{"outputs":{"horizon_profile":[{"A":0,"H_hor":null}]}}', { code: 'invalidJson' }],
+    ['{"outputs":{"horizon_profile":[{"A":0,"H_hor":95}]}}', { code: 'invalidJson' }],
     ['PK\u0003\u0004\u0000', { code: 'notText' }],
     ['Azimuth;Height', { code: 'noData' }],
     ['', { code: 'noData' }],
