@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react'
+import { hasMappedShade } from '../../utils/shade/obstruction'
 import { mergeObstructions } from '../../utils/shade/obstructionMerge'
 import {
   addFrame,
@@ -8,7 +9,6 @@ import {
   createShadeMapping,
   drawLine,
   getMappedObstruction,
-  hasMappedShade,
   undoLastStep,
 } from '../../utils/shade/shadeMapping'
 

@@ -68,6 +68,13 @@ describe('a rescan', () => {
     ])
   })
 
+  test('that measures nothing leaves the site and its updatedAt unchanged', async () => {
+    const sites = createSiteFixtures(2, { headingAccuracyDeg: 2 })
+    const app = await launchStore({ sites })
+    app.completeScan({ siteId: 'site-2', headingAccuracyDeg: 35 })
+    expect(app.getSites()).toEqual(sites)
+  })
+
   test('merges overhangs and keeps marked trees', async () => {
     const createCeiling = () => new Array(360).fill(90)
     const deciduous = new Array(360).fill(false).fill(true, 10, 20)

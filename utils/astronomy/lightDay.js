@@ -1,6 +1,6 @@
 // Everything that the Light Times screen shows for one local day.
 
-import { createEmptyObstruction, isLeaflessMonth, isMeasured } from '../shade/obstruction'
+import { createEmptyObstruction, hasMappedShade, isLeaflessMonth } from '../shade/obstruction'
 import { computeDirectSun, findBlockedParts } from './directSun'
 import { findLightEvents } from './lightEvents'
 import { findLightPeriods } from './lightPeriods'
@@ -74,7 +74,7 @@ export function computeLightDay({ location, localDate, obstruction = createEmpty
     timeline: createTimeline(periods, sunEvents, directSun),
     darkPeriods: periods.filter(({ phase }) => phase === 'darkness'),
     directSun,
-    isShadeMapped: obstruction.horizon.some(isMeasured) || obstruction.ceiling !== null,
+    isShadeMapped: hasMappedShade(obstruction),
     moon: {
       phase: getMoonPhase(getInstant(localDate, 12 * 60, timeZone), location),
       events: selectEvents(events, ['moonrise', 'moonset'], getMoonPosition, location),

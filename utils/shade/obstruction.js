@@ -37,6 +37,10 @@ export function toMeasuredElevation(elevationDeg) {
   return Math.round(clampedDeg * 10) / 10 + 0
 }
 
+export function hasMappedShade({ horizon, ceiling }) {
+  return ceiling !== null || horizon.some(isMeasured)
+}
+
 export function getCoveragePct(horizon) {
   return (100 * horizon.filter(isMeasured).length) / AZIMUTH_COUNT
 }

@@ -8,7 +8,6 @@ import {
   createEmptyObstruction,
   getAzimuthIndex,
   getCoveragePct,
-  isMeasured,
   mergeHorizons,
   toMeasuredElevation,
   UNKNOWN_ELEVATION_DEG,
@@ -30,10 +29,6 @@ export function createShadeMapping(obstruction = createEmptyObstruction()) {
 
 export function getMappedObstruction({ automatic, manual }) {
   return { ...manual, horizon: mergeHorizons(automatic.horizon, manual.horizon) }
-}
-
-export function hasMappedShade({ horizon, ceiling }) {
-  return ceiling !== null || horizon.some(isMeasured)
 }
 
 export function addUndoStep({ history, ...measurement }) {

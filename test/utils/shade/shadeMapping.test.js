@@ -1,5 +1,5 @@
 import { createRange } from '../../../utils/arrays'
-import { createEmptyObstruction } from '../../../utils/shade/obstruction'
+import { createEmptyObstruction, hasMappedShade } from '../../../utils/shade/obstruction'
 import { mergeObstructions } from '../../../utils/shade/obstructionMerge'
 import {
   addFrame,
@@ -9,7 +9,6 @@ import {
   createShadeMapping,
   drawLine,
   getMappedObstruction,
-  hasMappedShade,
   undoLastStep,
 } from '../../../utils/shade/shadeMapping'
 import { createPose } from '../../fixtures/poses'
