@@ -1,10 +1,9 @@
 import { useMemo } from 'react'
-import { createSkyIllustration } from '../utils/drawing/skyIllustration'
+import { createSkyIllustration, EMBLEM_COLORS } from '../utils/drawing/skyIllustration'
 import DrawingView from './DrawingView'
 import { colors } from './theme'
 
-/** The silhouettes are lighter than in a report, where a card lies behind them. */
-const PALETTE = { ...colors, ground: colors.control }
+const PALETTE = { ...colors, ...EMBLEM_COLORS }
 
 export default function SkyIllustration({ size }) {
   const drawing = useMemo(() => createSkyIllustration({ size, palette: PALETTE }), [size])

@@ -3,24 +3,24 @@
 import path from 'node:path'
 import { colors } from '../components/theme'
 import { launchBrowser } from '../test/browser/support/chromium'
-import { createSkyIllustration } from '../utils/drawing/skyIllustration'
+import { createSkyIllustration, EMBLEM_COLORS } from '../utils/drawing/skyIllustration'
 import { renderSvgMarkup } from '../utils/drawing/svgMarkup'
 
 const IMAGE_SIZE = 1024
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/images')
 
-const ICON_PALETTE = { ...colors, skyHorizon: '#2f6fc0', decemberArc: '#bfdbfe', raised: '#71717a' }
+const ICON_PALETTE = { ...colors, ...EMBLEM_COLORS }
 /** Android tints a themed icon and reads only its alpha channel. */
 const MONOCHROME_PALETTE = {
-  ...Object.fromEntries(Object.keys(colors).map((key) => [key, '#ffffff'])),
-  ground: 'none',
-  skyZenith: '#ffffff55',
-  skyHorizon: '#ffffff55',
+  ...Object.fromEntries(Object.keys(ICON_PALETTE).map((key) => [key, '#ffffff'])),
+  blocked: 'none',
+  skyZenith: 'transparent',
+  skyHorizon: 'transparent',
 }
 
 // A launcher's mask is guaranteed to keep only the central 61% of an adaptive icon.
 const IMAGES = [
-  { name: 'icon', emblemShare: 0.84, palette: ICON_PALETTE, background: colors.card },
+  { name: 'icon', emblemShare: 0.84, palette: ICON_PALETTE, background: colors.background },
   { name: 'adaptive-icon', emblemShare: 0.58, palette: ICON_PALETTE },
   { name: 'monochrome-icon', emblemShare: 0.58, palette: MONOCHROME_PALETTE },
   { name: 'splash-icon', emblemShare: 0.98, palette: ICON_PALETTE },
@@ -31,7 +31,7 @@ async function buildIcons() {
   const page = await browser.newPage({ viewport: { width: IMAGE_SIZE, height: IMAGE_SIZE } })
   for (const { name, emblemShare, palette, background = 'none' } of IMAGES) {
     const size = Math.round(emblemShare * IMAGE_SIZE)
-    const emblem = renderSvgMarkup(createSkyIllustration({ size, palette, lineScale: 2.2 }))
+    const emblem = renderSvgMarkup(createSkyIllustration({ size, palette }))
     const style = `margin:0;height:100vh;display:grid;place-items:center;background:${background}`
     await page.setContent(`<body style="${style}">${emblem}</body>`)
     const imagePath = path.join(OUTPUT_DIRECTORY, `${name}.png`)

@@ -88,11 +88,10 @@ export function createSkyDiagram({
   hasLabels = size >= MIN_LABELLED_SIZE,
   arcs = getSunArcs(site, localDate),
   bodies = [],
-  lineScale = 1,
 }) {
   const { obstruction, photos = [] } = site
   const projection = createPolarProjection({ size, hasLabels })
-  const lineStyle = { palette, strokeWidth: lineScale * Math.max(1.2, projection.radius / 56) }
+  const lineStyle = { palette, strokeWidth: Math.max(1.2, projection.radius / 56) }
   const shapes = [
     ...createRegionShapes(projection, obstruction, palette),
     createRing(projection, 0, { stroke: palette.raised }),

@@ -1,62 +1,73 @@
-// Sunsill's emblem: the sky diagram of a stylized street. It needs no time zone data, so the first
-// screen can show it.
+// Sunsill's emblem: a sky diagram reduced to what is legible in an app icon. The sun paths are
+// those of a southern latitude, which arch over the skyline. Coordinates run from 0 to 100.
 
-import { getAzimuthDifference } from '../angles'
-import { createRange } from '../arrays'
-import { getSunPosition } from '../astronomy/positions'
-import { samplePath } from '../astronomy/skyPaths'
-import { AZIMUTH_COUNT, createEmptyObstruction } from '../shade/obstruction'
-import { createSkyDiagram } from './skyDiagram'
+import { createGradientStops } from './shapes'
 
-const LOCATION = { lat: 42, lon: 0 }
-const ARC_DATES = { juneArc: '2027-06-21', decemberArc: '2027-12-21', todayArc: '2027-03-21' }
-const SUN_DATE = new Date('2027-03-21T10:45:00Z')
+const EXTENT = 100
+const DISC = { type: 'circle', cx: 50, cy: 50, r: 50 }
+const SUN = { type: 'circle', cx: 62, cy: 33.2 }
+const ARC_WIDTH = 2.6
+const RIM_WIDTH = 1.6
 
-/** Each outline maps an offset from its centre, -1 to 1, to a share of its height. */
-const OUTLINES = {
-  tree: (offset) => Math.sqrt(1 - offset ** 2) * (0.95 + 0.05 * Math.cos(11 * offset)),
-  fir: (offset) => 1 - Math.abs(offset),
-  house: (offset) => 1 - 0.45 * Math.abs(offset),
-  block: () => 1,
+const SUNLIT_ARCS = {
+  juneArc: 'M0 30.5A100 100 0 0 1 100 30.5',
+  todayArc: 'M-2 53A75 75 0 0 1 102 53',
+  decemberArc: 'M6 78A49.4 49.4 0 0 1 94 78',
 }
-/** Outline, azimuth, half width and height, in degrees. */
-const SILHOUETTES = [
-  ['tree', 124, 7, 8],
-  ['house', 141, 8, 13],
-  ['block', 145, 1, 14],
-  ['fir', 155, 4, 12],
-  ['house', 170, 9, 15],
-  ['block', 185, 5, 9],
-  ['block', 195, 5, 17],
-  ['fir', 207, 5, 16],
-  ['tree', 224, 14, 27],
-  ['tree', 241, 9, 17],
-  ['fir', 254, 4, 10],
+const BLOCKED_ARC = 'M68.4 54.5A49.4 49.4 0 0 1 86.4 67'
+
+const HOUSE_PATH = 'M25 84V75H21.5L38 61L44 66.1V62.5H48.5V69.9L54.5 75H51V84Z'
+const GROUND_PATH = 'M0 88Q50 76 100 88V100H0Z'
+const SKYLINE_SHAPES = [
+  { type: 'path', d: HOUSE_PATH },
+  { type: 'path', d: GROUND_PATH },
+  { type: 'circle', cx: 74, cy: 57.5, r: 8 },
+  { type: 'circle', cx: 67.5, cy: 67, r: 7 },
+  { type: 'circle', cx: 80.5, cy: 66.5, r: 7.5 },
+  { type: 'rect', x: 72, y: 62, width: 4, height: 24 },
 ]
 
-function getSkylineElevation(azimuthDeg) {
-  const elevationsDeg = SILHOUETTES.map(([outline, centerDeg, halfWidthDeg, heightDeg]) => {
-    const offset = getAzimuthDifference(azimuthDeg, centerDeg) / halfWidthDeg
-    return Math.abs(offset) <= 1 ? heightDeg * OUTLINES[outline](offset) : 0
-  })
-  return Math.max(...elevationsDeg)
+function createArc(d, stroke, attributes) {
+  return { type: 'path', d, stroke, fill: 'none', strokeWidth: ARC_WIDTH, ...attributes }
 }
 
-function createArc([colorKey, date]) {
-  const bounds = { start: new Date(`${date}T04:00:00Z`), end: new Date(`${date}T20:00:00Z`) }
-  const points = samplePath(getSunPosition, LOCATION, bounds)
-  return { colorKey, points: points.filter((point) => point.elevationDeg >= 0) }
+/** The emblem is lighter than a report's diagram, because no card lies behind it. */
+export const EMBLEM_COLORS = {
+  skyZenith: '#1c4486',
+  skyHorizon: '#4c9aec',
+  decemberArc: '#dbeafe',
+  ground: '#101a2e',
+  rim: '#3f74bd',
 }
 
-export function createSkyIllustration({ size, palette, lineScale = 1.4 }) {
-  const horizon = createRange(AZIMUTH_COUNT).map(getSkylineElevation)
-  return createSkyDiagram({
-    site: { obstruction: { ...createEmptyObstruction(), horizon } },
-    size,
-    palette,
-    lineScale,
-    hasLabels: false,
-    arcs: Object.entries(ARC_DATES).map(createArc),
-    bodies: [{ ...getSunPosition(SUN_DATE, LOCATION), colorKey: 'todayArc' }],
-  })
+/** `palette` is a theme palette extended by the keys of EMBLEM_COLORS. */
+export function createSkyIllustration({ size, palette }) {
+  const skyStops = createGradientStops([
+    [0, palette.skyZenith],
+    [0.85, palette.skyHorizon],
+  ])
+  const children = [
+    { ...DISC, fill: 'url(#sky)' },
+    ...Object.entries(SUNLIT_ARCS).map(([colorKey, d]) => createArc(d, palette[colorKey])),
+    ...SKYLINE_SHAPES.map((shape) => ({ ...shape, fill: palette.ground })),
+    createArc(BLOCKED_ARC, palette.blocked, { strokeDasharray: '5 3.2' }),
+    { ...SUN, r: 13, fill: palette.todayArc, fillOpacity: 0.22 },
+    { ...SUN, r: 8.5, fill: palette.todayArc },
+    { ...DISC, fill: 'none', stroke: palette.rim, strokeWidth: 2 * RIM_WIDTH },
+  ]
+  return {
+    width: size,
+    height: size,
+    definitions: [
+      { type: 'linearGradient', id: 'sky', x1: 0, y1: 0, x2: 0, y2: 1, children: skyStops },
+      { type: 'clipPath', id: 'disc', children: [DISC] },
+    ],
+    shapes: [
+      {
+        type: 'g',
+        transform: `scale(${size / EXTENT})`,
+        children: [{ type: 'g', clipPath: 'url(#disc)', children }],
+      },
+    ],
+  }
 }
