@@ -7,7 +7,8 @@ export function createGalleryService() {
     async saveImage(uri) {
       const { granted } = await requestPermissionsAsync(IS_WRITE_ONLY, [])
       if (!granted) return 'denied'
-      await Asset.create(uri)
+      // Android finds no media type, and so refuses the file, when its name has these characters.
+      await Asset.create(uri.replace(/[+,]/g, (character) => encodeURIComponent(character)))
       return 'saved'
     },
   }

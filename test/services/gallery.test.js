@@ -19,6 +19,11 @@ test('saves with write-only access and no album', async () => {
   expect(Asset.create).toHaveBeenCalledWith('file:///card.png')
 })
 
+test('encodes the characters that hide the extension from Android', async () => {
+  await saveImage('file:///12%20High%20St,%20A+B.png')
+  expect(Asset.create).toHaveBeenCalledWith('file:///12%20High%20St%2C%20A%2BB.png')
+})
+
 test('saves nothing when access is denied', async () => {
   requestPermissionsAsync.mockResolvedValue({ granted: false })
   expect(await saveImage('file:///card.png')).toBe('denied')
