@@ -82,7 +82,9 @@ function AngleSlider({
   return (
     <View>
       <View className="-mb-1 flex-row items-baseline justify-between gap-3">
-        <AppText tone="secondary">{label}</AppText>
+        <AppText tone="secondary" className="shrink">
+          {label}
+        </AppText>
         <AppText variant="heading" isTabular>
           {valueText}
         </AppText>

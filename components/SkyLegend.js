@@ -13,7 +13,7 @@ export default function SkyLegend({ obstruction }) {
       {listSkyLegendItems(obstruction, translate).map((item) => (
         <View key={item.label} className="flex-row items-center gap-1.5">
           <DrawingView drawing={createLegendSwatch(item, palette)} />
-          <AppText variant="caption" tone="secondary">
+          <AppText variant="caption" tone="secondary" className="shrink">
             {item.label}
           </AppText>
         </View>

@@ -10,7 +10,7 @@ const Stack = createNativeStackNavigator()
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } }
 const SCREEN_OPTIONS = {
   headerShown: false,
-  // A covered screen does not render, so a slider updates only the screen that shows it.
+  // Covered screens stop rendering, except the one that a swipe back would reveal.
   freezeOnBlur: true,
   // From iOS 26 a rightward drag anywhere goes back, which would take over sliders and drawing.
   fullScreenGestureEnabled: false,

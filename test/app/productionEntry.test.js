@@ -40,9 +40,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 )
 
-function loadRootComponent() {
+function loadRootComponent(loadEntryPoint) {
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent')
-  require('../../index')
+  loadEntryPoint()
   const [, getComponent] = registerComponent.mock.lastCall
   return getComponent()
 }
@@ -53,7 +53,8 @@ function listMethodNames(services) {
   )
 }
 
-const Root = loadRootComponent()
+const Root = loadRootComponent(() => require('../../index'))
+const DevelopmentRoot = loadRootComponent(() => require('../../dev/index'))
 
 test('index.js runs a scan to its report and stores the site', async () => {
   const files = createDocumentFilesService()
@@ -73,6 +74,14 @@ test('index.js runs a scan to its report and stores the site', async () => {
     const [siteId] = await files.listDirectory(SITES_DIRECTORY)
     expect(await files.readText(getSiteDocumentPath(siteId))).toContain('"name":"Site 1"')
   })
+})
+
+test('dev/index.js starts on a phone with the placeholder banner', async () => {
+  const settings = { hasCompletedFirstLaunch: true, language: 'en' }
+  await writeStoredData(createDocumentFilesService(), { settings })
+  render(<DevelopmentRoot />)
+
+  expect(await screen.findByText(/^Placeholder banner/)).toBeOnTheScreen()
 })
 
 test('the fakes have every method of the device services', () => {
