@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { ActivityIndicator } from 'react-native'
 import { usePalette } from '../hooks/usePalette'
 import AppText from './AppText'
@@ -14,7 +15,7 @@ const VARIANTS = {
 }
 
 /** A pill button. `isCompact` is the 44-point size for rows; `isBusy` shows a spinner. */
-export default function Button({
+function Button({
   label,
   icon,
   variant = 'primary',
@@ -49,3 +50,5 @@ export default function Button({
     </PressableScale>
   )
 }
+
+export default memo(Button)

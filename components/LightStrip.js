@@ -1,4 +1,4 @@
-import { useMemo } from 'react'
+import { memo, useMemo } from 'react'
 import { View } from 'react-native'
 import { useLayoutSize } from '../hooks/useLayoutSize'
 import { usePalette } from '../hooks/usePalette'
@@ -8,7 +8,7 @@ import { createLightStrip } from '../utils/drawing/lightStrip'
 import DrawingView from './DrawingView'
 
 /** The colours of the light from the start to the end of a local day. It fills its parent's width. */
-export default function LightStrip({ location: { lat, lon, timeZone }, localDate, height }) {
+function LightStrip({ location: { lat, lon, timeZone }, localDate, height }) {
   const palette = usePalette()
   const [size, handleLayout] = useLayoutSize()
   const width = size?.width
@@ -24,3 +24,5 @@ export default function LightStrip({ location: { lat, lon, timeZone }, localDate
     </View>
   )
 }
+
+export default memo(LightStrip)

@@ -1,3 +1,4 @@
+import { useCallback } from 'react'
 import { useAutomaticMapping } from '../../hooks/scan/useAutomaticMapping'
 import { useOverlayView } from '../../hooks/scan/useOverlayView'
 import { useReticleTracing } from '../../hooks/scan/useReticleTracing'
@@ -5,7 +6,6 @@ import { useScanGuidance } from '../../hooks/scan/useScanGuidance'
 import { useScanTime } from '../../hooks/scan/useScanTime'
 import { useSkyScene } from '../../hooks/scan/useSkyScene'
 import AlignControls from './AlignControls'
-import CompassBadge from './CompassBadge'
 import CompassControls from './CompassControls'
 import EditSurface from './EditSurface'
 import MapControls from './MapControls'
@@ -13,15 +13,14 @@ import Reticle from './overlay/Reticle'
 import SkyMarkers from './overlay/SkyMarkers'
 import SkyOverlay from './overlay/SkyOverlay'
 import PassThroughView from './PassThroughView'
-import ScanNotices from './ScanNotices'
+import ScanHeader from './ScanHeader'
 import ScanPanel from './ScanPanel'
 import ScanToolbar from './ScanToolbar'
-import ScanTopBar from './ScanTopBar'
 import TimeControls from './TimeControls'
 
 /** Everything above the camera picture, once the location is known. */
 export default function CameraScan({ session, onOpenMenu }) {
-  const { location, tracker, preview, compass, mode, shade } = session
+  const { location, tracker, preview, mode, shade } = session
   const time = useScanTime(location.timeZone)
   const scene = useSkyScene({ location, time, skyOptions: session.skyOptions })
   const overlay = useOverlayView({ tracker, focalLength35Mm: preview.focalLength35Mm })
@@ -34,10 +33,11 @@ export default function CameraScan({ session, onOpenMenu }) {
 
   const hasToolbar = mode.panel === 'time' || mode.panel === 'map'
 
-  function handleAlign() {
-    time.returnToNow()
+  const { returnToNow } = time
+  const handleAlign = useCallback(() => {
+    returnToNow()
     mode.openPanel('align')
-  }
+  }, [returnToNow, mode])
 
   return (
     <PassThroughView className="flex-1 justify-between" onLayout={overlay.handleScreenLayout}>
@@ -61,16 +61,12 @@ export default function CameraScan({ session, onOpenMenu }) {
       {mode.activeTool === 'edit' && (
         <EditSurface tracker={tracker} viewport={view.viewport} layer={mode.layer} shade={shade} />
       )}
-      <PassThroughView onLayout={overlay.handleTopLayout}>
-        <ScanTopBar onClose={session.exit.close} onOpenMenu={onOpenMenu}>
-          <CompassBadge
-            tracker={tracker}
-            compass={compass}
-            onPress={() => mode.openPanel('compass')}
-          />
-        </ScanTopBar>
-        <ScanNotices message={session.message} compass={compass} hasCompassWarnings={hasToolbar} />
-      </PassThroughView>
+      <ScanHeader
+        session={session}
+        hasCompassWarnings={hasToolbar}
+        onOpenMenu={onOpenMenu}
+        onLayout={overlay.handleTopLayout}
+      />
       <ScanPanel onLayout={overlay.handlePanelLayout}>
         {mode.panel === 'time' && (
           <TimeControls location={location} time={time} bodies={scene.bodies} />

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { View } from 'react-native'
 import { useTranslation } from '../../hooks/useTranslation'
 import { MAX_PHOTO_COUNT } from '../../utils/input/limits'
@@ -6,7 +7,7 @@ import ShutterButton from './ShutterButton'
 import ToolButton from './ToolButton'
 
 /** The bottom row over the camera. In the trace tool, the shutter starts and pauses the line. */
-export default function ScanToolbar({ session: { mode, skyOptions, photos, exit }, onAlign }) {
+function ScanToolbar({ session: { mode, skyOptions, photos, exit }, onAlign }) {
   const translate = useTranslation()
   return (
     <View className="flex-row items-center justify-between gap-0.5">
@@ -51,3 +52,5 @@ export default function ScanToolbar({ session: { mode, skyOptions, photos, exit 
     </View>
   )
 }
+
+export default memo(ScanToolbar)

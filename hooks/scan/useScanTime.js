@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 import {
   getDayBounds,
   getInstant,
@@ -18,6 +18,7 @@ export function useScanTime(timeZone) {
   const date = selectedDate ?? now
   const localDate = getLocalDate(date, timeZone)
   const { start, end } = useMemo(() => getDayBounds(localDate, timeZone), [localDate, timeZone])
+  const returnToNow = useCallback(() => setSelectedDate(null), [])
 
   return {
     now,
@@ -32,6 +33,6 @@ export function useScanTime(timeZone) {
       setSelectedDate(new Date(start.getTime() + minuteIndex * MS_PER_MINUTE)),
     selectDay: (nextLocalDate) =>
       setSelectedDate(getInstant(nextLocalDate, getLocalMinutes(date, timeZone), timeZone)),
-    returnToNow: () => setSelectedDate(null),
+    returnToNow,
   }
 }

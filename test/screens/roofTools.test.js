@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { pressControl } from '../support/controls'
-import { readYearlyKWh, renderReport } from '../support/siteReport'
+import { dragSlider, readYearlyKWh, renderReport } from '../support/siteReport'
 import { readSavedSite } from '../support/storedSites'
 
 const EAST_FACE = { tiltDeg: 35, azimuthDeg: 90, kWp: 4 }
@@ -29,6 +29,20 @@ describe('roof faces', () => {
     await pressControl('Remove face 1')
 
     expect((await readSavedSite(services)).roofFaces).toEqual([WEST_FACE])
+  })
+
+  test('a drag updates the total at once and saves the face on release', async () => {
+    const { services } = await renderReport({ roofFaces: [EAST_FACE] })
+    await pressControl(/^Roof faces/)
+    const readTotalText = () => screen.getByTestId('total-kwh').props.children
+    const initialTotalText = readTotalText()
+
+    const releaseSlider = dragSlider('Tilt', 80)
+
+    expect(readTotalText()).not.toBe(initialTotalText)
+    expect((await readSavedSite(services)).roofFaces).toEqual([EAST_FACE])
+    releaseSlider()
+    expect((await readSavedSite(services)).roofFaces).toEqual([{ ...EAST_FACE, tiltDeg: 80 }])
   })
 
   test('a seventh face cannot be added', async () => {

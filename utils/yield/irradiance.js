@@ -4,6 +4,7 @@
 import { clamp, toRadians } from '../angles'
 import { sumValues } from '../arrays'
 import { DAYS_PER_MONTH } from '../calendar'
+import { memoizeRecent } from '../memoizeRecent'
 import {
   getFirstDayIndex,
   getSolarDay,
@@ -11,7 +12,6 @@ import {
   STEP_MINUTES,
   STEPS_PER_DAY,
 } from './meanYear'
-import { memoizeRecent } from './memoizeRecent'
 
 const SAMPLE_DAY_FRACTIONS = [1 / 6, 1 / 2, 5 / 6]
 const TYPICAL_EXTINCTION = 0.357

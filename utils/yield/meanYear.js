@@ -4,7 +4,7 @@
 import { normalizeAzimuth, toDegrees, toRadians } from '../angles'
 import { createRange, sumValues } from '../arrays'
 import { DAYS_PER_MONTH, MINUTES_PER_DAY } from '../calendar'
-import { memoizeRecent } from './memoizeRecent'
+import { memoizeRecent } from '../memoizeRecent'
 
 export const MONTH_COUNT = DAYS_PER_MONTH.length
 export const STEP_MINUTES = 10

@@ -1,7 +1,7 @@
 import { sumValues } from '../arrays'
+import { memoizeRecent } from '../memoizeRecent'
 import { AZIMUTH_COUNT, getAzimuthIndex, isMeasured } from '../shade/obstruction'
 import { getDailySunTracks } from './meanYear'
-import { memoizeRecent } from './memoizeRecent'
 
 /** The share of the year's sun time at each azimuth. The 360 shares add up to 1. */
 export const getSunPathWeights = memoizeRecent((lat) => {

@@ -1,4 +1,4 @@
-import { useMemo } from 'react'
+import { memo, useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated'
 import Svg, { Path } from 'react-native-svg'
@@ -18,6 +18,20 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+})
+
+const Arrow = memo(function Arrow({ tone }) {
+  const palette = usePalette()
+  return (
+    <Svg width={SIZE} height={SIZE}>
+      <Path
+        d="M49 22 58.5 30 49 38Q51.5 30 49 22Z"
+        fill={palette[tone]}
+        stroke={palette.outline}
+        strokeLinejoin="round"
+      />
+    </Svg>
+  )
 })
 
 /** An icon with an arrow at the edge of `bounds`, while `direction` lies outside them. */
@@ -41,14 +55,7 @@ export default function EdgePointer({ view, bounds, direction, icon, tone, testI
   return (
     <Animated.View testID={testID} style={[styles.pointer, positionStyle]}>
       <Animated.View style={[StyleSheet.absoluteFill, arrowStyle]}>
-        <Svg width={SIZE} height={SIZE}>
-          <Path
-            d="M49 22 58.5 30 49 38Q51.5 30 49 22Z"
-            fill={palette[tone]}
-            stroke={palette.outline}
-            strokeLinejoin="round"
-          />
-        </Svg>
+        <Arrow tone={tone} />
       </Animated.View>
       <View
         className="h-9 w-9 items-center justify-center rounded-full"

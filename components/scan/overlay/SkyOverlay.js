@@ -1,16 +1,10 @@
 import { useMemo } from 'react'
 import { View } from 'react-native'
-import Svg from 'react-native-svg'
 import { useFormatter } from '../../../hooks/useFormatter'
 import { useTranslation } from '../../../hooks/useTranslation'
 import { createSkyLabels } from '../../../utils/overlay/skyLabels'
-import {
-  createCeilingGeometry,
-  createSkylineGeometry,
-} from '../../../utils/overlay/skylineGeometry'
-import ArcLayer from './ArcLayer'
-import ShadeLayer from './ShadeLayer'
 import SkyLabel from './SkyLabel'
+import SkyLines from './SkyLines'
 
 /** The lines and labels over the camera, then `children` and `reticle`. Touches pass through all of it. */
 export default function SkyOverlay({
@@ -38,27 +32,7 @@ export default function SkyOverlay({
       className="absolute inset-0 overflow-hidden"
       style={{ pointerEvents: 'none' }}
     >
-      <Svg width={view.viewport.width} height={view.viewport.height}>
-        <ShadeLayer
-          name="skyline"
-          view={view}
-          profile={obstruction.horizon}
-          createGeometry={createSkylineGeometry}
-          isMapping={isMapping}
-        />
-        {obstruction.ceiling && (
-          <ShadeLayer
-            name="overhang"
-            view={view}
-            profile={obstruction.ceiling}
-            createGeometry={createCeilingGeometry}
-            isMapping={isMapping}
-          />
-        )}
-        {arcs.map((arc) => (
-          <ArcLayer key={arc.colorKey} view={view} arc={arc} obstruction={obstruction} />
-        ))}
-      </Svg>
+      <SkyLines view={view} arcs={arcs} obstruction={obstruction} isMapping={isMapping} />
       {/* Text that shone through the translucent panel would mix with the panel's own. */}
       <View className="absolute inset-x-0 top-0 overflow-hidden" style={{ bottom: panelHeight }}>
         {labels.map((label) => (

@@ -1,4 +1,4 @@
-import { memoizeRecent } from '../../../utils/yield/memoizeRecent'
+import { memoizeRecent } from '../../utils/memoizeRecent'
 
 test('evicts the least recently used arguments', () => {
   const compute = jest.fn((name) => ({ name }))
