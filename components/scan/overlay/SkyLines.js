@@ -1,16 +1,16 @@
 import { memo } from 'react'
-import Svg from 'react-native-svg'
 import {
   createCeilingGeometry,
   createSkylineGeometry,
 } from '../../../utils/overlay/skylineGeometry'
 import ArcLayer from './ArcLayer'
+import PathCanvas from './PathCanvas'
 import ShadeLayer from './ShadeLayer'
 
 /** The shade and the arcs. Scrubbing the time does not re-render them. */
 function SkyLines({ view, arcs, obstruction, isMapping }) {
   return (
-    <Svg width={view.viewport.width} height={view.viewport.height}>
+    <PathCanvas viewport={view.viewport}>
       <ShadeLayer
         name="skyline"
         view={view}
@@ -30,7 +30,7 @@ function SkyLines({ view, arcs, obstruction, isMapping }) {
       {arcs.map((arc) => (
         <ArcLayer key={arc.colorKey} view={view} arc={arc} obstruction={obstruction} />
       ))}
-    </Svg>
+    </PathCanvas>
   )
 }
 
