@@ -147,7 +147,7 @@ export default {
       delete: 'Unlesbare Daten löschen',
       deleteFailed: 'Löschen fehlgeschlagen. Versuchen Sie es erneut.',
     },
-    ad: { label: 'Anzeige', text: 'Alle Standorte nutzen mit Sunsill Pro' },
+    ad: { label: 'Anzeige', text: 'Alle Standorte mit Sunsill Pro' },
   },
   firstLaunch: {
     tagline: 'Sehen, was die Sonne bringt. Überall.',

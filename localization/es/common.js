@@ -147,7 +147,7 @@ export default {
       delete: 'Eliminar los datos ilegibles',
       deleteFailed: 'No se han podido eliminar. Inténtalo de nuevo.',
     },
-    ad: { label: 'Anuncio', text: 'Conserva todos tus lugares con Sunsill Pro' },
+    ad: { label: 'Anuncio', text: 'Todos tus lugares con Sunsill Pro' },
   },
   firstLaunch: {
     tagline: 'Descubre cuánto vale el sol, estés donde estés.',

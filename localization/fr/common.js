@@ -146,7 +146,7 @@ export default {
       delete: 'Supprimer les données illisibles',
       deleteFailed: 'La suppression a échoué. Réessayez.',
     },
-    ad: { label: 'Pub', text: 'Gardez tous vos sites avec Sunsill Pro' },
+    ad: { label: 'Pub', text: 'Tous vos sites avec Sunsill Pro' },
   },
   firstLaunch: {
     tagline: 'Découvrez ce que vaut le soleil, partout.',

@@ -144,7 +144,7 @@ export default {
       delete: 'Olvashatatlan adatok törlése',
       deleteFailed: 'A törlés nem sikerült. Próbálja újra.',
     },
-    ad: { label: 'Hirdetés', text: 'Sunsill Pro: minden helyszín elérhető' },
+    ad: { label: 'Hirdetés', text: 'Sunsill Pro: minden helyszín' },
   },
   firstLaunch: {
     tagline: 'Nézze meg, mit ér a napfény. Bárhol.',

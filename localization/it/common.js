@@ -146,7 +146,7 @@ export default {
       delete: 'Elimina i dati illeggibili',
       deleteFailed: 'Impossibile eliminarli. Riprova.',
     },
-    ad: { label: 'Annuncio', text: 'Tieni tutti i tuoi siti con Sunsill Pro' },
+    ad: { label: 'Annuncio', text: 'Tutti i tuoi siti con Sunsill Pro' },
   },
   firstLaunch: {
     tagline: 'Scopri quanto vale il sole, ovunque.',

@@ -144,7 +144,7 @@ export default {
       delete: 'Onleesbare gegevens wissen',
       deleteFailed: 'Wissen is niet gelukt. Probeer het opnieuw.',
     },
-    ad: { label: 'Reclame', text: 'Houd al je plekken met Sunsill Pro' },
+    ad: { label: 'Reclame', text: 'Al je plekken met Sunsill Pro' },
   },
   firstLaunch: {
     tagline: 'Zie wat de zon oplevert, waar je ook bent.',

@@ -148,7 +148,7 @@ export default {
       delete: 'Usuń nieczytelne dane',
       deleteFailed: 'Nie udało się usunąć danych. Spróbuj ponownie.',
     },
-    ad: { label: 'Reklama', text: 'Zachowaj wszystkie miejsca z Sunsill Pro' },
+    ad: { label: 'Reklama', text: 'Wszystkie miejsca z Sunsill Pro' },
   },
   firstLaunch: {
     tagline: 'Sprawdź, ile warte jest słońce. Wszędzie.',

@@ -147,7 +147,7 @@ export default {
       delete: 'Eliminar os dados ilegíveis',
       deleteFailed: 'Não foi possível eliminar. Tente de novo.',
     },
-    ad: { label: 'Anúncio', text: 'Mantenha todos os locais com o Sunsill Pro' },
+    ad: { label: 'Anúncio', text: 'Todos os locais com Sunsill Pro' },
   },
   firstLaunch: {
     tagline: 'Veja quanto vale o sol, em qualquer lugar.',

@@ -148,7 +148,7 @@ export default {
       delete: 'Șterge datele ilizibile',
       deleteFailed: 'Ștergerea nu a reușit. Încearcă din nou.',
     },
-    ad: { label: 'Reclamă', text: 'Păstrează toate locurile cu Sunsill Pro' },
+    ad: { label: 'Reclamă', text: 'Toate locurile cu Sunsill Pro' },
   },
   firstLaunch: {
     tagline: 'Află cât valorează soarele, oriunde.',
