@@ -31,17 +31,24 @@ const SHAPE_COMPONENTS = {
   text: Text,
 }
 
-function renderShapes(shapes, scope) {
-  return shapes?.map(({ type, children, text, font = 'regular', ...attributes }, index) => {
-    const ShapeComponent = SHAPE_COMPONENTS[type]
-    const fontProps = type === 'text' && { fontFamily: fonts[font] }
-    return (
-      <ShapeComponent key={index} {...fontProps} {...scopeDefinitionIds(attributes, scope)}>
-        {text ?? renderShapes(children, scope)}
-      </ShapeComponent>
-    )
-  })
+function renderShape({ type, children, text, font = 'regular', ...attributes }, scope, key) {
+  const ShapeComponent = SHAPE_COMPONENTS[type]
+  const fontProps = type === 'text' && { fontFamily: fonts[font] }
+  return (
+    <ShapeComponent key={key} {...fontProps} {...scopeDefinitionIds(attributes, scope)}>
+      {text ?? renderShapes(children, scope)}
+    </ShapeComponent>
+  )
 }
+
+function renderShapes(shapes, scope) {
+  return shapes?.map((shape, index) => renderShape(shape, scope, index))
+}
+
+/** Its props are the shape's attributes, so a new drawing re-renders only the shapes that differ. */
+const Shape = memo(function Shape({ scope, ...shape }) {
+  return renderShape(shape, scope)
+})
 
 /** Draws a drawing of utils/drawing. Without `accessibilityLabel` it is decorative. */
 function DrawingView({ drawing, accessibilityLabel, style }) {
@@ -55,7 +62,9 @@ function DrawingView({ drawing, accessibilityLabel, style }) {
     <View style={[{ width, height }, style]} {...accessibilityProps}>
       <Svg width={width} height={height} style={{ pointerEvents: 'none' }}>
         {definitions && <Defs>{renderShapes(definitions, scope)}</Defs>}
-        {renderShapes(shapes, scope)}
+        {shapes.map((shape, index) => (
+          <Shape key={index} scope={scope} {...shape} />
+        ))}
       </Svg>
     </View>
   )

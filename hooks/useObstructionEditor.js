@@ -1,20 +1,12 @@
-import { useRef, useState } from 'react'
+import { useState } from 'react'
 
 /**
  * Edits an obstruction stroke by stroke, with undo. `editObstruction(obstruction, from, to)`
- * applies one move; `onCommit` receives the result when the finger lifts. `displayedObstruction`
- * includes the stroke in progress, and `editorProps` go to SkyEditor.
+ * applies one move; `onCommit` receives the result when the finger lifts. Returns the `editor`
+ * of EditorStage and UndoButton.
  */
 export function useObstructionEditor({ obstruction, editObstruction, onCommit }) {
   const [history, setHistory] = useState([])
-  const [draft, setDraft] = useState(null)
-  // Several moves can arrive between two renders.
-  const draftRef = useRef(null)
-
-  function updateDraft(nextDraft) {
-    draftRef.current = nextDraft
-    setDraft(nextDraft)
-  }
 
   function commit(nextObstruction) {
     setHistory([...history, obstruction])
@@ -26,13 +18,5 @@ export function useObstructionEditor({ obstruction, editObstruction, onCommit })
     onCommit(history.at(-1))
   }
 
-  const editorProps = {
-    onStroke: (from, to) => updateDraft(editObstruction(draftRef.current ?? obstruction, from, to)),
-    onStrokeEnd() {
-      commit(draftRef.current)
-      updateDraft(null)
-    },
-  }
-  const canUndo = history.length > 0
-  return { displayedObstruction: draft ?? obstruction, editorProps, canUndo, undo, commit }
+  return { obstruction, editObstruction, canUndo: history.length > 0, undo, commit }
 }

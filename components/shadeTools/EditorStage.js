@@ -1,8 +1,37 @@
+import { useRef, useState } from 'react'
 import { View } from 'react-native'
 import { useLayoutSize } from '../../hooks/useLayoutSize'
 import AppText from '../AppText'
 import Card from '../Card'
 import SkyEditor from '../SkyEditor'
+
+/** Holds the stroke in progress, so that a move re-renders the diagram and not the screen. */
+function StrokeEditor({ site, editor: { obstruction, editObstruction, commit }, size }) {
+  const [draft, setDraft] = useState(null)
+  // Several moves can arrive between two renders.
+  const draftRef = useRef(null)
+
+  function updateDraft(nextDraft) {
+    draftRef.current = nextDraft
+    setDraft(nextDraft)
+  }
+
+  function handleStrokeEnd() {
+    commit(draftRef.current)
+    updateDraft(null)
+  }
+
+  return (
+    <SkyEditor
+      site={{ ...site, obstruction: draft ?? obstruction, photos: undefined }}
+      size={size}
+      onStroke={(from, to) =>
+        updateDraft(editObstruction(draftRef.current ?? obstruction, from, to))
+      }
+      onStrokeEnd={handleStrokeEnd}
+    />
+  )
+}
 
 /** A card that gives the sky editor all the room that the screen has left, with a hint below. */
 export default function EditorStage({ site, editor, hint }) {
@@ -12,10 +41,10 @@ export default function EditorStage({ site, editor, hint }) {
       <View testID="editor-stage" className="min-h-0 flex-1" onLayout={handleLayout}>
         <View className="absolute inset-0 justify-center">
           {size && (
-            <SkyEditor
-              site={{ ...site, obstruction: editor.displayedObstruction, photos: undefined }}
+            <StrokeEditor
+              site={site}
+              editor={editor}
               size={Math.floor(Math.min(size.width, size.height))}
-              {...editor.editorProps}
             />
           )}
         </View>

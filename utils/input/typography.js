@@ -6,9 +6,12 @@ const DOUBLE_QUOTE_PATTERN = /''|[ʺ“”„″]/g
 const DEGREE_PATTERN = /[º˚]/g
 // Arabic-Indic, Persian and full-width digits. The low four bits of each code point are its value.
 const LOCAL_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g
+const PLAIN_NUMBERS_PATTERN = /^[\d.,;+-]*$/
 
 /** Replaces typographic signs, quotes, digits and spaces with their plain equivalents. */
 export function normalizeTypography(text) {
+  // Most lines of a horizon file need none of the replacements, which are slow on Hermes.
+  if (PLAIN_NUMBERS_PATTERN.test(text)) return text
   return text
     .replace(INVISIBLE_PATTERN, '')
     .replace(MINUS_PATTERN, '-')

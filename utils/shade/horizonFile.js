@@ -80,7 +80,11 @@ function sortPoints(points) {
     0,
   )
   return points
-    .map((point, index) => ({ ...point, order: stepSum < 0 ? -index : index }))
+    .map(({ azimuthDeg, elevationDeg }, index) => ({
+      azimuthDeg,
+      elevationDeg,
+      order: stepSum < 0 ? -index : index,
+    }))
     .sort((first, second) => first.azimuthDeg - second.azimuthDeg || first.order - second.order)
 }
 

@@ -12,7 +12,9 @@ const ELEVATION_HEADER_PATTERNS = [
 ]
 
 export function listNumberIndexes(row) {
-  return row.values.flatMap((value, index) => (value === null ? [] : [index]))
+  return row.values
+    .map((value, index) => (value === null ? -1 : index))
+    .filter((index) => index >= 0)
 }
 
 /** The first numeric row of the most common layout. */

@@ -45,11 +45,15 @@ function splitLine({ lineNumber, text }, delimiter) {
     ? Papa.parse(delimitedText, { delimiter }).data[0]
     : delimitedText.split(delimiter)
   // A spreadsheet marks text with a leading apostrophe and may keep quotes after a space.
-  const cells = rawCells.map((cell) => cell.replace(/^[\s'"]+|[\s'"]+$/g, ''))
-  return { lineNumber, text, cells, values: cells.map(parseAngleCell) }
+  const cells = /[\s'"]/.test(text)
+    ? rawCells.map((cell) => cell.replace(/^[\s'"]+|[\s'"]+$/g, ''))
+    : rawCells
+  const values = cells.map(parseAngleCell)
+  return { lineNumber, text, cells, values, isNumeric: isNumericRow(cells, values) }
 }
 
-function isNumericRow({ cells, values }) {
+function isNumericRow(cells, values) {
+  if (!values.includes(null)) return true
   const textCells = cells.filter((cell, index) => cell !== '' && values[index] === null)
   const numberCount = values.filter((value) => value !== null).length
   if (textCells.some((cell) => UNSPLIT_CELL_PATTERN.test(cell))) return false
@@ -61,7 +65,7 @@ function isNumericRow({ cells, values }) {
 function findDelimiter(lines) {
   const sampleLines = lines.slice(0, SAMPLE_LINE_COUNT)
   const rowCounts = DELIMITERS.map(
-    (delimiter) => sampleLines.filter((line) => isNumericRow(splitLine(line, delimiter))).length,
+    (delimiter) => sampleLines.filter((line) => splitLine(line, delimiter).isNumeric).length,
   )
   return DELIMITERS[rowCounts.indexOf(Math.max(...rowCounts))]
 }
@@ -96,11 +100,7 @@ function isCommaDelimited(lines) {
  */
 export function splitHorizonRows(text) {
   const lines = listLines(text)
-  const splitLines = (delimiter) =>
-    lines.map((line) => {
-      const row = splitLine(line, delimiter)
-      return { ...row, isNumeric: isNumericRow(row) }
-    })
+  const splitLines = (delimiter) => lines.map((line) => splitLine(line, delimiter))
   const rows = splitLines(findDelimiter(lines))
   const isSingleColumn = rows.every((row) => !row.isNumeric || row.cells.length === 1)
   return isSingleColumn && isCommaDelimited(lines) ? splitLines(',') : rows
