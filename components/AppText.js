@@ -21,11 +21,18 @@ const DISPLAY_VARIANTS = ['hero', 'display', 'figure']
  * All text. `tone` is a palette key, such as secondary, accent, good, warning or danger.
  * `isTabular` gives digits one width, for figures that change or stand in a column.
  */
-function AppText({ variant = 'body', tone = 'primary', isTabular = false, style, ...props }) {
+function AppText({
+  variant = 'body',
+  tone = 'primary',
+  isTabular = false,
+  maxFontSizeMultiplier = DISPLAY_VARIANTS.includes(variant) ? 1.3 : 1.8,
+  style,
+  ...props
+}) {
   const palette = usePalette()
   return (
     <Text
-      maxFontSizeMultiplier={DISPLAY_VARIANTS.includes(variant) ? 1.3 : 1.8}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[variantStyles[variant], { color: palette[tone] }, isTabular && TABULAR_STYLE, style]}
       {...props}
     />

@@ -21,6 +21,7 @@ function Button({
   variant = 'primary',
   isCompact = false,
   isBusy = false,
+  maxFontSizeMultiplier,
   onPress,
   ...props
 }) {
@@ -42,6 +43,7 @@ function Button({
       <AppText
         variant="heading"
         tone={tone}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         className="shrink text-center"
         style={!isCompact && { fontSize: 17, lineHeight: 22 }}
       >
