@@ -563,7 +563,12 @@ export default {
     },
   },
   report: {
-    tabs: { label: 'Teile des Berichts', yield: 'Ertrag', sunHours: 'Sonnenstd.', sky: 'Himmel' },
+    tabs: {
+      label: 'Teile des Berichts',
+      yield: 'Ertrag',
+      sunHours: 'Sonnenstunden',
+      sky: 'Himmel',
+    },
     export: 'Bericht exportieren',
     editSite: 'Name und Position ändern',
     upTo: 'Bis zu',

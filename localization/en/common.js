@@ -513,7 +513,7 @@ export default {
         failed: 'The camera did not start.',
         noMotion: 'This phone cannot tell where it is pointing, so there is no camera view.',
       },
-      actions: { denied: 'Allow camera', blocked: 'Phone settings', failed: 'Try again' },
+      actions: { denied: 'Allow camera', blocked: 'Settings', failed: 'Try again' },
       hints: {
         skyline:
           'Draw your skyline with a finger. The rim is the horizon, the centre is straight up.',

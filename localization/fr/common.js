@@ -539,7 +539,7 @@ export default {
         noMotion:
           'Ce téléphone ne détecte pas son orientation\u00a0: la vue caméra est donc indisponible.',
       },
-      actions: { denied: 'Autoriser', blocked: 'Ouvrir les réglages', failed: 'Réessayer' },
+      actions: { denied: 'Autoriser', blocked: 'Réglages', failed: 'Réessayer' },
       hints: {
         skyline:
           'Dessinez la ligne d’horizon au doigt. Le bord est l’horizontale, le centre le zénith.',

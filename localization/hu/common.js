@@ -517,7 +517,7 @@ export default {
         failed: 'A kamera nem indult el.',
         noMotion: 'Ez a telefon nem érzékeli, merre néz, ezért nincs kamerakép.',
       },
-      actions: { denied: 'Engedélyezés', blocked: 'Telefonbeállítások', failed: 'Újra' },
+      actions: { denied: 'Engedélyezés', blocked: 'Beállítások', failed: 'Újra' },
       hints: {
         skyline:
           'Rajzolja meg ujjával a horizontvonalat. A kör széle a horizont, a közepe a zenit.',

@@ -398,7 +398,7 @@ export default {
       },
     },
     toolbar: {
-      mapShade: 'Skan cienia',
+      mapShade: 'Cień',
       moon: 'Księżyc',
       align: 'Dopasuj',
       shutter: 'Zrób zdjęcie (zrobiono %{photoCount} z %{maxCount})',
@@ -551,7 +551,7 @@ export default {
       },
       actions: {
         denied: 'Zezwól na aparat',
-        blocked: 'Ustawienia telefonu',
+        blocked: 'Ustawienia',
         failed: 'Ponów próbę',
       },
       hints: {

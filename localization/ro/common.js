@@ -545,7 +545,7 @@ export default {
         noMotion:
           'Acest telefon nu detectează încotro este îndreptat, așa că imaginea camerei nu e disponibilă.',
       },
-      actions: { denied: 'Permite accesul', blocked: 'Setările telefonului', failed: 'Reîncearcă' },
+      actions: { denied: 'Permite accesul', blocked: 'Setări', failed: 'Reîncearcă' },
       hints: {
         skyline:
           'Desenează linia orizontului cu degetul. Marginea este orizontala, iar centrul este zenitul.',
