@@ -11,6 +11,7 @@ import SkyCard from './SkyCard'
 
 const CURVE_HEIGHT = 112
 const STRIP_HEIGHT = 10
+const CURVE_STYLE = { marginTop: 6 }
 const CARD_STYLE = { paddingBottom: 8 }
 
 export default function DaylightCard({ day, now }) {
@@ -30,6 +31,7 @@ export default function DaylightCard({ day, now }) {
       </AppText>
       <DrawingView
         drawing={createDayCurve({ ...options, height: CURVE_HEIGHT })}
+        style={CURVE_STYLE}
         accessibilityLabel={translate('lightTimes.curveSummary', {
           elevation: formatter.formatDegrees(day.peakElevationDeg),
         })}

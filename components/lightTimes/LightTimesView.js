@@ -44,7 +44,11 @@ export default function LightTimesView({ location, onChangeLocation, onMapShade 
           />
         }
       >
-        <LocationHeading subtitle={`${locationText} · ${zoneText}`} onPress={onChangeLocation} />
+        <LocationHeading
+          locationText={locationText}
+          zoneText={zoneText}
+          onPress={onChangeLocation}
+        />
       </ScreenHeader>
       <ScrollContent>
         <WeekStrip localDate={localDate} todayDate={todayDate} onSelect={setChosenDate} />

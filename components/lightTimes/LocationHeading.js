@@ -5,11 +5,11 @@ import Icon from '../Icon'
 import PressableScale from '../PressableScale'
 
 /** The screen's title and location. Pressing it changes the location. */
-export default function LocationHeading({ subtitle, onPress }) {
+export default function LocationHeading({ locationText, zoneText, onPress }) {
   const translate = useTranslation()
   return (
     <PressableScale
-      aria-label={`${translate('location.change')}, ${subtitle}`}
+      aria-label={`${translate('location.change')}, ${locationText} · ${zoneText}`}
       pressedScale={0.98}
       className="min-h-11 justify-center"
       onPress={onPress}
@@ -20,9 +20,15 @@ export default function LocationHeading({ subtitle, onPress }) {
         </AppText>
         <Icon name="chevron-down" size={16} tone="accent" />
       </View>
-      <AppText variant="caption" tone="secondary">
-        {subtitle}
-      </AppText>
+      {/* The time zone moves to a second line as a whole. */}
+      <View className="flex-row flex-wrap gap-x-2">
+        <AppText variant="caption" numberOfLines={1}>
+          {locationText}
+        </AppText>
+        <AppText variant="caption" tone="secondary">
+          {zoneText}
+        </AppText>
+      </View>
     </PressableScale>
   )
 }

@@ -1,11 +1,12 @@
 import { useState } from 'react'
-import { ScrollView } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { useFormatter } from '../../hooks/useFormatter'
 import { useServices } from '../../hooks/useServices'
 import { useTranslation } from '../../hooks/useTranslation'
 import { createTimeZoneSearch, suggestTimeZones } from '../../utils/location/timeZoneSearch'
 import AppText from '../AppText'
 import Field from '../Field'
+import Icon from '../Icon'
 import ListRow from '../ListRow'
 
 export default function TimeZoneList({ coordinates, timeZone, onSelect }) {
@@ -26,7 +27,7 @@ export default function TimeZoneList({ coordinates, timeZone, onSelect }) {
         value={query}
         onChangeText={setQuery}
       />
-      <ScrollView keyboardShouldPersistTaps="handled" className="h-[340px]">
+      <ScrollView keyboardShouldPersistTaps="handled" className="-mx-3 h-[340px]">
         {zones.map((zone) => (
           <ListRow
             key={zone}
@@ -37,7 +38,11 @@ export default function TimeZoneList({ coordinates, timeZone, onSelect }) {
             aria-selected={zone === timeZone}
             trailingIcon={null}
             onPress={() => onSelect(zone)}
-          />
+          >
+            <View className="w-5">
+              {zone === timeZone && <Icon name="checkmark" tone="accent" />}
+            </View>
+          </ListRow>
         ))}
         {zones.length === 0 && (
           <AppText tone="secondary" className="p-4 text-center">

@@ -43,19 +43,22 @@ export default function SiteActionsSheet({ site, onClose }) {
       {step === 'menu' && (
         <RowGroup>
           <ListRow
-            icon="pencil-outline"
+            icon="create-outline"
+            trailingIcon={null}
             title={translate('sites.rename')}
             onPress={() => setStep('rename')}
           />
           {!isLocked && (
             <ListRow
               icon="copy-outline"
+              trailingIcon={null}
               title={translate('sites.duplicate')}
               onPress={() => (siteToLock ? setStep('lockWarning') : duplication.run())}
             />
           )}
           <ListRow
             icon="trash-outline"
+            trailingIcon={null}
             tone="danger"
             title={translate('general.delete')}
             onPress={() => setStep('delete')}

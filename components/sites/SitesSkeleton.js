@@ -20,9 +20,14 @@ export default function SitesSkeleton() {
         aria-label={translate('sites.loading')}
         className="gap-2.5 px-4"
       >
-        <Card className="h-36" />
+        <Card className="h-[164px]" />
         {ROW_OPACITIES.map((opacity) => (
-          <Card key={opacity} className="flex-row items-center gap-3.5" style={{ opacity }}>
+          <Card
+            key={opacity}
+            isPadded={false}
+            className="flex-row items-center gap-3.5 p-3"
+            style={{ opacity }}
+          >
             <View className="h-16 w-16 rounded-full bg-control" />
             <View className="flex-1 gap-2.5">
               <View className="h-3.5 w-3/5 rounded-full bg-control" />

@@ -1,5 +1,6 @@
 import { createJaggedObstruction } from '../../../test/fixtures/sites'
 import { createEmptyObstruction } from '../../../utils/shade/obstruction'
+import { scrollToEnd } from '../navigation'
 
 const NAME = 'Garage roof'
 const MUNICH = {
@@ -21,8 +22,7 @@ async function openForSite(phone) {
 
 async function openAndScroll(phone) {
   await openForSite(phone)
-  await phone.page.mouse.move(180, 400)
-  await phone.page.mouse.wheel(0, 3000)
+  await scrollToEnd(phone)
 }
 
 function openWithoutSite(phone) {

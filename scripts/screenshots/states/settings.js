@@ -1,4 +1,4 @@
-import { tapKeys } from '../navigation'
+import { scrollToEnd, tapKeys } from '../navigation'
 
 function createState(name, keys, prepare) {
   return {
@@ -12,11 +12,13 @@ function createState(name, keys, prepare) {
 
 export const states = [
   createState('main', []),
+  createState('main-end', [], scrollToEnd),
   createState('invalid', [], (phone) => phone.fill(phone.translate('settings.defaultKWp'), '5000')),
   createState('language', ['settings.language.title']),
   createState('company', ['settings.company.title']),
   createState('privacy', ['settings.privacy.title']),
   createState('about', ['settings.about.title']),
+  createState('licence-list', ['settings.about.title', 'settings.about.licenses']),
   createState('licences', ['settings.about.title', 'settings.about.licenses'], (phone) =>
     phone.tap('suncalc'),
   ),

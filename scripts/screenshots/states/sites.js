@@ -1,7 +1,8 @@
 import { createEmptyObstruction } from '../../../utils/shade/obstruction'
-import { tapKey } from '../navigation'
+import { scrollToEnd, tapKey } from '../navigation'
 
 const demo = { hasDemoSites: true }
+const unreadable = { ...demo, files: { 'sites/demo-2/site.json': '{"form' } }
 const scanDraft = {
   siteId: 'draft-1',
   location: { lat: 48.14, lon: 11.58, elevationM: 519, timeZone: 'Europe/Berlin' },
@@ -55,5 +56,31 @@ export const states = [
   { name: 'sites-lock-warning', options: demo, prepare: tapNewScan },
   { name: 'sites-draft', options: { ...demo, scanDraft } },
   { name: 'sites-draft-replace', options: { ...demo, scanDraft }, prepare: tapNewScan },
-  { name: 'sites-unreadable', options: { ...demo, files: { 'sites/demo-2/site.json': '{"form' } } },
+  {
+    name: 'sites-locked',
+    options: demo,
+    async prepare(phone) {
+      await phone.waitForText('Garage roof')
+      await scrollToEnd(phone)
+    },
+  },
+  { name: 'sites-unreadable', options: unreadable },
+  {
+    name: 'sites-unreadable-sheet',
+    options: unreadable,
+    prepare: (phone) => tapKey(phone, 'sites.unreadable.action'),
+  },
+  {
+    name: 'sites-crash',
+    options: demo,
+    async prepare(phone) {
+      // Settings reads the locale while it renders, so the exception reaches the error boundary.
+      await phone.page.evaluate(() => {
+        window.sunsillSimulator.services.locale.getLocale = () => {
+          throw new Error('Injected failure: locale.getLocale')
+        }
+      })
+      await tapKey(phone, 'settings.title')
+    },
+  },
 ]
