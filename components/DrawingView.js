@@ -31,6 +31,11 @@ const SHAPE_COMPONENTS = {
   text: Text,
 }
 
+/** iOS keeps a removed dash pattern or stroke width, so a shape that loses one gets a new view. */
+function getShapeKey({ strokeDasharray, strokeWidth }, index) {
+  return `${index}-${Boolean(strokeDasharray)}-${Boolean(strokeWidth)}`
+}
+
 function renderShape({ type, children, text, font = 'regular', ...attributes }, scope, key) {
   const ShapeComponent = SHAPE_COMPONENTS[type]
   const fontProps = type === 'text' && { fontFamily: fonts[font] }
@@ -42,7 +47,7 @@ function renderShape({ type, children, text, font = 'regular', ...attributes }, 
 }
 
 function renderShapes(shapes, scope) {
-  return shapes?.map((shape, index) => renderShape(shape, scope, index))
+  return shapes?.map((shape, index) => renderShape(shape, scope, getShapeKey(shape, index)))
 }
 
 /** Its props are the shape's attributes, so a new drawing re-renders only the shapes that differ. */
@@ -63,7 +68,7 @@ function DrawingView({ drawing, accessibilityLabel, style }) {
       <Svg width={width} height={height} style={{ pointerEvents: 'none' }}>
         {definitions && <Defs>{renderShapes(definitions, scope)}</Defs>}
         {shapes.map((shape, index) => (
-          <Shape key={index} scope={scope} {...shape} />
+          <Shape key={getShapeKey(shape, index)} scope={scope} {...shape} />
         ))}
       </Svg>
     </View>
