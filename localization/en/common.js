@@ -243,8 +243,8 @@ export default {
     title: 'Sunsill Pro',
     tagline: 'Keep every site open. Pay once.',
     lockedSites: {
-      one: 'Pro opens your %{count} locked site again.',
-      other: 'Pro opens your %{count} locked sites again.',
+      one: 'Pro reopens %{count} locked site.',
+      other: 'Pro reopens %{count} locked sites.',
     },
     benefits: {
       sites: {

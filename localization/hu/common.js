@@ -252,7 +252,7 @@ export default {
     benefits: {
       sites: {
         title: 'Korlátlan számú helyszín',
-        body: 'Mind megnyitható, nem csak a legutóbbi %{siteCount}.',
+        body: 'Mind elérhető, nem csak az utolsó %{siteCount}.',
       },
       ads: { title: 'Nincs hirdetés', body: 'Semmi sem vonja el a figyelmét.' },
       once: { title: 'Örökre az Öné', body: 'Egyszeri díj, előfizetés nélkül.' },
@@ -971,7 +971,7 @@ export default {
     energy: 'Ígért éves hozam',
     price: 'Teljes ár',
     verdict: {
-      none: 'A Sunsill becslése %{energy} kWh/év',
+      none: 'Becslés: évi %{energy} kWh',
       within: 'Az ajánlat reális',
       above: 'Az ígért hozam túlzónak tűnik',
       below: 'Az ajánlat óvatos',
