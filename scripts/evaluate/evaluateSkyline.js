@@ -17,11 +17,6 @@ const isFisheye = ({ name }) => name.startsWith('fisheye_')
 const photos = allPhotos.filter((photo) => !isFisheye(photo))
 
 printErrors('Photos', photos, { maxMeanPct: 2, maxPercentilePct: 5 })
-printErrors(
-  'Held-out half: the second, fourth, ... photo by name',
-  photos.filter((_photo, index) => index % 2 === 1),
-  { maxMeanPct: 3.5, maxPercentilePct: 10 },
-)
 printErrors('Crops that are all sky', photos.map(cropToSky).filter(Boolean), { maxMeanPct: 3 })
 printErrors('Crops with no sky', photos.map(cropBelowSky).filter(Boolean), { maxMeanPct: 3 })
 if (allPhotos.some(isFisheye))

@@ -6,12 +6,13 @@ import { fitSkyModel } from './modelFitting'
 import { generateTrainingScene } from './scenes/trainingScene'
 
 const OUTPUT_PATH = 'assets/skyline/skyModel.json'
-const SETTINGS = { sceneCount: 5000, unitCount: 24, stepCount: 60000, seed: 1 }
+const COMMON_SCENE_COUNT = 5000
+const SETTINGS = { sceneCount: 6200, unitCount: 22, stepCount: 25000, seed: 1 }
 
 function getScene(index) {
   if (index > 0 && index % 500 === 0)
     console.log(`Generated ${index} of ${SETTINGS.sceneCount} scenes`)
-  return generateTrainingScene(index)
+  return generateTrainingScene(index, index >= COMMON_SCENE_COUNT)
 }
 
 const { model, loss } = fitSkyModel({ ...SETTINGS, getScene })

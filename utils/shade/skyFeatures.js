@@ -2,7 +2,10 @@ import { getCellEdges, readCells } from './imageCells'
 import { blurPlane, getMaxAbove, getMaxBelow, getMinAbove, getPathCosts } from './planeFilters'
 
 const NEAR_RADIUS = 2
+const MEDIUM_RADIUS = 4
+const PATH_COST_RADIUS = 5
 const WIDE_RADIUS = 6
+const FAR_RADIUS = 15
 /** Added to the denominator of the chroma ratios, so that noise in dark cells stays small. */
 const CHROMA_DAMPING = 0.3
 
@@ -61,6 +64,7 @@ export function computeSkyFeatures(image) {
   const { blueness, greenness, edge } = getColorPlanes(cells, edges)
   const nearEdge = blurPlane(edge, cells, NEAR_RADIUS)
   const frame = estimateSky(cells, blueness, nearEdge)
+  const topPathCost = getPathCosts(edges, cells, new Float32Array(width))
   const planes = {
     blue,
     blueness,
@@ -68,10 +72,9 @@ export function computeSkyFeatures(image) {
     texture,
     edge,
     nearEdge,
-    wideEdge: blurPlane(edge, cells, WIDE_RADIUS),
     nearBlue: blurPlane(blue, cells, NEAR_RADIUS),
     wideBlue: blurPlane(blue, cells, WIDE_RADIUS),
-    topPathCost: getPathCosts(edges, cells, new Float32Array(width)),
+    topPathCost,
     skyPathCost: getPathCosts(edges, cells, getSkyStartCosts(cells, blueness, frame)),
     maxEdgeAbove: getMaxAbove(edge, cells),
     minNearEdgeAbove: getMinAbove(nearEdge, cells),
@@ -80,7 +83,15 @@ export function computeSkyFeatures(image) {
     maxBluenessAbove: getMaxAbove(blueness, cells),
     minBluenessAbove: getMinAbove(blueness, cells),
     maxBlueBelow: getMaxBelow(blue, cells),
-    maxBluenessBelow: getMaxBelow(blueness, cells),
+    maxTextureAbove: getMaxAbove(blurPlane(texture, cells, 1), cells),
+    farEdge: blurPlane(edge, cells, FAR_RADIUS),
+    maxNearEdgeAbove: getMaxAbove(nearEdge, cells),
+    maxGreennessAbove: getMaxAbove(greenness, cells),
+    widePathCost: blurPlane(topPathCost, cells, PATH_COST_RADIUS),
+    wideBlueness: blurPlane(blueness, cells, MEDIUM_RADIUS),
+    wideTexture: blurPlane(texture, cells, MEDIUM_RADIUS),
+    wideLeftEdge: blurPlane(edges.leftEdges, cells, MEDIUM_RADIUS),
+    maxTopEdgeAbove: getMaxAbove(edges.topEdges, cells),
   }
   return { width, height, planes, frame, topEdges: edges.topEdges }
 }

@@ -72,6 +72,39 @@ const PALETTES = {
     [0.6, 0.6, 0.6],
   ],
 }
+/** Dark and strongly tinted skies, which are the easiest to mistake for an obstruction. */
+export const RARE_PALETTES = {
+  navyBlue: [
+    [0.07, 0.1, 0.3],
+    [0.3, 0.36, 0.6],
+    [0.85, 0.83, 0.88],
+    [0.42, 0.42, 0.56],
+  ],
+  twilight: [
+    [0.56, 0.6, 0.72],
+    [0.5, 0.44, 0.52],
+    [0.72, 0.62, 0.62],
+    [0.42, 0.4, 0.5],
+  ],
+  dust: [
+    [0.84, 0.82, 0.74],
+    [0.66, 0.62, 0.55],
+    [0.9, 0.88, 0.78],
+    [0.6, 0.57, 0.52],
+  ],
+  rain: [
+    [0.68, 0.69, 0.7],
+    [0.42, 0.44, 0.47],
+    [0.72, 0.72, 0.72],
+    [0.34, 0.36, 0.39],
+  ],
+  cumulusBlue: [
+    [0.42, 0.6, 0.8],
+    [0.56, 0.66, 0.76],
+    [0.9, 0.9, 0.9],
+    [0.4, 0.46, 0.56],
+  ],
+}
 const WEATHER_NAMES = [
   ...Object.keys(PALETTES),
   'deepBlue',
@@ -87,7 +120,9 @@ const DIM_WEATHER_NAMES = ['storm', 'sunset', 'dusk']
 export function createLighting(random, weatherName = random.pickItem(WEATHER_NAMES)) {
   const tint = jitterColor(random, [1, 1, 1], 0.015)
   const exposure = random.getUniform(0.82, 1.2)
-  const [zenith, horizon, cloud, cloudShade] = PALETTES[weatherName].map((color) =>
+  const [zenith, horizon, cloud, cloudShade] = (
+    PALETTES[weatherName] ?? RARE_PALETTES[weatherName]
+  ).map((color) =>
     jitterColor(random, color, 0.018).map((value, channel) => value * tint[channel] * exposure),
   )
   const isSunny = /blue/i.test(weatherName)

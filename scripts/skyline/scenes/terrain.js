@@ -50,6 +50,26 @@ export function paintTreeLine(random, { canvas, lighting, horizonY, unit }, haze
   paintProfile(canvas, (x) => horizonY - height * (1 + 0.3 * profile(x, 0)), horizonY + 1, shader)
 }
 
+/** Open water or a snowfield: as smooth as the sky, and set off from it by one long edge. */
+export function paintSeaOrSnow(random, { canvas, lighting, horizonY }) {
+  const isSea = random.hasChance(0.6)
+  const color = isSea
+    ? [0.1, random.getUniform(0.3, 0.5), random.getUniform(0.5, 0.8)]
+    : GROUND_COLORS.snow
+  const surface = createMottledShader(
+    random,
+    color,
+    random.getLogUniform(4, 30),
+    random.getLogUniform(0.015, 0.15),
+    5,
+  )
+  paintRectangle(
+    canvas,
+    [0, horizonY, canvas.width, canvas.height],
+    applyLighting(surface, lighting, random.getUniform(0, 0.3)),
+  )
+}
+
 export function paintGround(random, { canvas, lighting, horizonY, unit }, haze) {
   const groundColor = random.pickItem(Object.values(GROUND_COLORS))
   const surface = random.hasChance(0.5)

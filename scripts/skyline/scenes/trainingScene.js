@@ -5,8 +5,8 @@ import { createRandom } from '../random'
 import { paintBuilding, paintPole, paintStreetObjects, paintWires } from './buildings'
 import { applyCameraEffects } from './cameraEffects'
 import { createCanvas, exportCanvas } from './canvas'
-import { createLighting, paintSky, paintSunGlare } from './skies'
-import { paintGround, paintHills, paintTreeLine } from './terrain'
+import { createLighting, paintSky, paintSunGlare, RARE_PALETTES } from './skies'
+import { paintGround, paintHills, paintSeaOrSnow, paintTreeLine } from './terrain'
 import { paintBareTree, paintLeafyTree } from './trees'
 
 const SUPERSAMPLING = 2
@@ -51,20 +51,25 @@ function paintCanopy(random, scene) {
   paintLeafyTree(random, scene, { x, baseY: 0.55 * height, width: 1.3 * height, height, haze: 0 })
 }
 
-function paintScene(random, canvas) {
+function paintScene(random, canvas, isRare) {
+  const hasRareSky = isRare && random.hasChance(0.75)
   const horizonY = canvas.height * random.getUniform(0.3, 1.1)
   const scene = {
     canvas,
     horizonY,
     unit: ANALYSIS_LENGTH_PX * SUPERSAMPLING,
-    lighting: createLighting(random),
+    lighting: createLighting(
+      random,
+      hasRareSky ? random.pickItem(Object.keys(RARE_PALETTES)) : undefined,
+    ),
   }
   const haze = random.getUniform(0, 0.62)
   paintSky(random, scene)
   if (random.hasChance(0.3)) paintHills(random, scene, random.getUniform(haze, 0.72))
   if (random.hasChance(0.15)) paintHills(random, scene, haze / 2)
   if (random.hasChance(0.5)) paintTreeLine(random, scene, haze * 0.8)
-  paintGround(random, scene, haze)
+  if (isRare && !hasRareSky) paintSeaOrSnow(random, scene)
+  else paintGround(random, scene, haze)
   paintObjects(random, scene, haze)
   if (random.hasChance(0.5)) paintStreetObjects(random, scene)
   if (random.hasChance(0.06)) paintCanopy(random, scene)
@@ -82,13 +87,16 @@ function chooseRowRange(random, rows, height) {
   return range[1] - range[0] >= MIN_CROP_ROW_COUNT ? range : [0, height]
 }
 
-/** A generated camera frame, and the first row that is not sky in each of its columns. */
-export function generateTrainingScene(seed) {
+/**
+ * A generated camera frame, and the first row that is not sky in each of its columns. A scene with
+ * `isRare` has a dark or tinted sky, open water or snow.
+ */
+export function generateTrainingScene(seed, isRare = false) {
   const random = createRandom(seed)
   const sides = [random.pickItem(SHORT_SIDES_PX), ANALYSIS_LENGTH_PX]
   const [width, height] = random.hasChance(0.5) ? sides : sides.reverse()
   const canvas = createCanvas(width * SUPERSAMPLING, height * SUPERSAMPLING)
-  paintScene(random, canvas)
+  paintScene(random, canvas, isRare)
   const { image, mask } = exportCanvas(canvas)
   const rows = getMaskSkyline(resizeImage(mask, width, height))
   const [startRow, endRow] = chooseRowRange(random, rows, height)
