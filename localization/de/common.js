@@ -595,7 +595,7 @@ export default {
     optimum: {
       gap: '%{percent} unter dem Optimum',
       reached: 'Optimal ausgerichtet',
-      angles: 'Optimal: Neigung %{tilt}, Ausrichtung %{facing}',
+      angles: 'Optimal: Neigung %{tilt}, Ausrichtung\u00a0%{facing}',
       flat: 'Optimal: flach liegend',
       apply: 'Nutzen',
     },

@@ -565,7 +565,7 @@ export default {
     optimum: {
       gap: '%{percent} below the best angle',
       reached: 'At the best angle',
-      angles: 'Best here: tilt %{tilt}, facing %{facing}',
+      angles: 'Best here: tilt %{tilt}, facing\u00a0%{facing}',
       flat: 'Best here: lying flat',
       apply: 'Apply',
     },

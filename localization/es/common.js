@@ -594,7 +594,7 @@ export default {
     optimum: {
       gap: '%{percent} menos que el óptimo',
       reached: 'En el ángulo óptimo',
-      angles: 'Óptimo: inclinación %{tilt}, orientación %{facing}',
+      angles: 'Óptimo: inclinación %{tilt}, orientación\u00a0%{facing}',
       flat: 'Óptimo: en horizontal',
       apply: 'Aplicar',
     },

@@ -588,7 +588,7 @@ export default {
     optimum: {
       gap: '%{percent} de moins qu’à l’optimum',
       reached: 'À l’angle optimal',
-      angles: 'Optimum\u00a0: inclinaison %{tilt}, orientation %{facing}',
+      angles: 'Optimum\u00a0: inclinaison %{tilt}, orientation\u00a0%{facing}',
       flat: 'Optimum\u00a0: à plat',
       apply: 'Appliquer',
     },

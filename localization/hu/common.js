@@ -566,7 +566,7 @@ export default {
     optimum: {
       gap: 'Elmaradás az ideálistól: %{percent}',
       reached: 'Ideális szögben',
-      angles: 'Ideális: dőlés %{tilt}, tájolás %{facing}',
+      angles: 'Ideális: dőlés %{tilt}, tájolás\u00a0%{facing}',
       flat: 'Ideális: vízszintesen',
       apply: 'Beállít',
     },

@@ -590,7 +590,7 @@ export default {
     optimum: {
       gap: '%{percent} sotto l’angolo ideale',
       reached: 'All’angolo ideale',
-      angles: 'Ideale: inclinazione %{tilt}, esposizione %{facing}',
+      angles: 'Ideale: inclinazione %{tilt}, esposizione\u00a0%{facing}',
       flat: 'Ideale: in piano',
       apply: 'Applica',
     },

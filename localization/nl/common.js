@@ -567,7 +567,7 @@ export default {
     optimum: {
       gap: '%{percent} onder het optimum',
       reached: 'In de beste stand',
-      angles: 'Optimaal: helling %{tilt}, oriëntatie %{facing}',
+      angles: 'Optimaal: helling %{tilt}, oriëntatie\u00a0%{facing}',
       flat: 'Optimaal: plat liggend',
       apply: 'Pas toe',
     },

@@ -601,7 +601,7 @@ export default {
     optimum: {
       gap: '%{percent} poniżej optimum',
       reached: 'Optymalne ustawienie',
-      angles: 'Optimum: nachylenie %{tilt}, kierunek %{facing}',
+      angles: 'Optimum: nachylenie %{tilt}, kierunek\u00a0%{facing}',
       flat: 'Optimum: na płasko',
       apply: 'Ustaw',
     },

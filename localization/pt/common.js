@@ -583,7 +583,7 @@ export default {
     optimum: {
       gap: '%{percent} abaixo do ângulo ideal',
       reached: 'No ângulo ideal',
-      angles: 'Ideal: inclinação %{tilt}, orientação %{facing}',
+      angles: 'Ideal: inclinação %{tilt}, orientação\u00a0%{facing}',
       flat: 'Ideal: na horizontal',
       apply: 'Aplicar',
     },

@@ -599,7 +599,7 @@ export default {
     optimum: {
       gap: 'Cu %{percent} sub optim',
       reached: 'La unghiul optim',
-      angles: 'Optim aici: înclinare %{tilt}, orientare %{facing}',
+      angles: 'Optim aici: înclinare %{tilt}, orientare\u00a0%{facing}',
       flat: 'Optim aici: pe orizontală',
       apply: 'Aplică',
     },
