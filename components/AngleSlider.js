@@ -33,6 +33,15 @@ const StepButton = memo(function StepButton({ label, stepDeg, onStep }) {
   )
 })
 
+const OptimumMark = memo(function OptimumMark({ positionPct }) {
+  const palette = usePalette()
+  return (
+    <View style={styles.markTrack}>
+      <View style={[styles.mark, { left: `${positionPct}%`, backgroundColor: palette.good }]} />
+    </View>
+  )
+})
+
 /**
  * Whole degrees from 0 to `maxDeg`. A drag calls `onPreview` and then `onChange` once on release;
  * the step buttons and a screen reader call `onChange`. Steps wrap around when `isCircular`.
@@ -110,16 +119,7 @@ function AngleSlider({
             onValueChange={handleValueChange}
             onSlidingComplete={handleSlidingComplete}
           />
-          {optimumDeg !== null && (
-            <View style={styles.markTrack}>
-              <View
-                style={[
-                  styles.mark,
-                  { left: `${(100 * optimumDeg) / maxDeg}%`, backgroundColor: palette.good },
-                ]}
-              />
-            </View>
-          )}
+          {optimumDeg !== null && <OptimumMark positionPct={(100 * optimumDeg) / maxDeg} />}
         </View>
         <StepButton
           label={translate('report.increase', { label })}

@@ -1,10 +1,20 @@
-import { useMemo } from 'react'
+import { memo, useMemo } from 'react'
 import { View } from 'react-native'
 import { useFormatter } from '../../../hooks/useFormatter'
 import { useTranslation } from '../../../hooks/useTranslation'
 import { createSkyLabels } from '../../../utils/overlay/skyLabels'
 import SkyLabel from './SkyLabel'
 import SkyLines from './SkyLines'
+
+const SkyLabels = memo(function SkyLabels({ view, arcs, timeZone }) {
+  const translate = useTranslation()
+  const formatter = useFormatter()
+  const labels = useMemo(
+    () => createSkyLabels(arcs, { timeZone, translate, formatter }),
+    [arcs, timeZone, translate, formatter],
+  )
+  return labels.map((label) => <SkyLabel key={label.key} view={view} label={label} />)
+})
 
 /** The lines and labels over the camera, then `children` and `reticle`. Touches pass through all of it. */
 export default function SkyOverlay({
@@ -18,11 +28,6 @@ export default function SkyOverlay({
   children,
 }) {
   const translate = useTranslation()
-  const formatter = useFormatter()
-  const labels = useMemo(
-    () => createSkyLabels(labelledArcs, { timeZone, translate, formatter }),
-    [labelledArcs, timeZone, translate, formatter],
-  )
 
   return (
     <View
@@ -35,9 +40,7 @@ export default function SkyOverlay({
       <SkyLines view={view} arcs={arcs} obstruction={obstruction} isMapping={isMapping} />
       {/* Text that shone through the translucent panel would mix with the panel's own. */}
       <View className="absolute inset-x-0 top-0 overflow-hidden" style={{ bottom: panelHeight }}>
-        {labels.map((label) => (
-          <SkyLabel key={label.key} view={view} label={label} />
-        ))}
+        <SkyLabels view={view} arcs={labelledArcs} timeZone={timeZone} />
         {children}
       </View>
       {reticle}
