@@ -20,7 +20,7 @@ export default {
     percent: '%{value}\u00a0%',
     hours: '%{hours}\u00a0h',
     minutes: '%{minutes}\u00a0min',
-    timeZone: 'Ortszeit %{city} (%{offset})',
+    timeZone: 'Zeit in %{city} (%{offset})',
     compassPoints: ['N', 'NO', 'O', 'SO', 'S', 'SW', 'W', 'NW'],
     fieldError: {
       required: 'Bitte ausfüllen.',
@@ -694,7 +694,7 @@ export default {
     },
     blocked: { partly: 'Hier Schatten: %{times}', completely: 'Hier keine direkte Sonne' },
     directSun: {
-      title: 'Direkte Sonne an diesem Platz',
+      title: 'Direkte Sonne hier',
       none: 'An diesem Tag kommt hier keine direkte Sonne an.',
       sunlit: 'In der Sonne',
       filtered: 'Durch kahle Bäume',

@@ -150,7 +150,7 @@ export default {
     ad: { label: 'Anuncio', text: 'Todos tus lugares con Sunsill Pro' },
   },
   firstLaunch: {
-    tagline: 'Descubre cuánto vale el sol, estés donde estés.',
+    tagline: 'Mira cuánto vale el sol, donde sea.',
     features: {
       paths: {
         title: 'Trayectorias del sol y la luna',

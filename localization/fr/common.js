@@ -693,7 +693,7 @@ export default {
       title: 'Soleil direct à cet endroit',
       none: 'Aucun soleil direct n’atteint cet endroit ce jour-là.',
       sunlit: 'Au soleil',
-      filtered: 'À travers les arbres nus',
+      filtered: 'Entre les branches',
       filteredTotal: 'Plus %{duration} à travers les arbres nus.',
       unscanned:
         'Une partie de la course du soleil de ce jour n’est pas relevée et compte comme dégagée.',

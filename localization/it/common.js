@@ -678,7 +678,7 @@ export default {
       blueHour: 'Ora blu',
       goldenHour: 'Ora d’oro',
       sunrise: 'Alba',
-      solarNoon: 'Mezzogiorno solare',
+      solarNoon: 'Culminazione',
       sunset: 'Tramonto',
       moonrise: 'Sorge la luna',
       moonset: 'Tramonta la luna',
@@ -692,7 +692,7 @@ export default {
     },
     blocked: { partly: 'Qui in ombra: %{times}', completely: 'Qui niente sole diretto' },
     directSun: {
-      title: 'Sole diretto in questo punto',
+      title: 'Sole diretto qui',
       none: 'In questo giorno qui non arriva sole diretto.',
       sunlit: 'Al sole',
       filtered: 'Tra alberi spogli',

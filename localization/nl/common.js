@@ -147,7 +147,7 @@ export default {
     ad: { label: 'Reclame', text: 'Al je plekken met Sunsill Pro' },
   },
   firstLaunch: {
-    tagline: 'Zie wat de zon oplevert, waar je ook bent.',
+    tagline: 'Zie wat de zon oplevert, overal.',
     features: {
       paths: { title: 'Banen van zon en maan', body: 'Live in je camera, voor elke datum' },
       yield: { title: 'Opbrengst en zonuren', body: 'Met de echte schaduw op jouw plek' },
@@ -252,7 +252,7 @@ export default {
     benefits: {
       sites: {
         title: 'Onbeperkt plekken',
-        body: 'Open ze allemaal, niet alleen de laatste %{siteCount}.',
+        body: 'Open alles, niet alleen de laatste %{siteCount}.',
       },
       ads: { title: 'Geen reclame', body: 'Niets leidt je af van je plekken.' },
       once: { title: 'Voor altijd van jou', body: 'Eén betaling, geen abonnement.' },

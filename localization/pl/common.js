@@ -702,7 +702,7 @@ export default {
     },
     blocked: { partly: 'Tutaj w cieniu %{times}', completely: 'Słońce tu nie dociera' },
     directSun: {
-      title: 'Bezpośrednie słońce w tym miejscu',
+      title: 'Bezpośrednie słońce',
       none: 'Tego dnia słońce nie dociera tu bezpośrednio.',
       sunlit: 'W słońcu',
       filtered: 'Przez bezlistne drzewa',

@@ -687,7 +687,7 @@ export default {
       title: 'Sol direto neste ponto',
       none: 'Neste dia, não chega sol direto a este ponto.',
       sunlit: 'Ao sol',
-      filtered: 'Entre árvores sem folhas',
+      filtered: 'Entre árvores nuas',
       filteredTotal: 'Mais %{duration} entre árvores sem folhas.',
       unscanned: 'Parte da trajetória do sol deste dia está por analisar e conta como céu aberto.',
       notMapped: 'Mapeie as sombras para ver quando o sol chega a este ponto e quando o deixa.',
@@ -723,7 +723,7 @@ export default {
       title: 'Hoje · %{name}',
       invitation: 'Nascer do sol, hora dourada e lua em qualquer lugar',
       startsAt: {
-        goldenHour: 'Hora dourada daqui a %{duration}',
+        goldenHour: 'Hora dourada em %{duration}',
         blueHour: 'Hora azul daqui a %{duration}',
       },
       endsAt: { goldenHour: 'Hora dourada até às %{time}', blueHour: 'Hora azul até às %{time}' },
