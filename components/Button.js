@@ -26,7 +26,8 @@ function Button({
   ...props
 }) {
   const palette = usePalette()
-  const { surface, tone } = VARIANTS[variant]
+  // A dimmed yellow turns olive, so a disabled button is grey.
+  const { surface, tone } = VARIANTS[props.disabled && variant === 'primary' ? 'raised' : variant]
   return (
     <PressableScale
       aria-label={label}

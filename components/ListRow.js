@@ -3,7 +3,7 @@ import AppText from './AppText'
 import Icon from './Icon'
 import PressableScale from './PressableScale'
 
-const ROW_CLASS_NAME = 'min-h-[54px] flex-row items-center gap-3 px-4 py-2.5'
+const ROW_CLASS_NAME = 'min-h-[54px] flex-row items-center gap-3 px-4 py-3'
 
 /** A row of a RowGroup. With `onPress` it is a button and ends in `trailingIcon`. */
 export default function ListRow({
@@ -29,7 +29,7 @@ export default function ListRow({
         )}
       </View>
       {Boolean(value) && (
-        <AppText variant="label" tone="secondary" className="max-w-[50%] text-right">
+        <AppText isTabular variant="label" tone="secondary" className="max-w-[50%] text-right">
           {value}
         </AppText>
       )}

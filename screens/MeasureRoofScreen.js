@@ -1,8 +1,9 @@
-import AppText from '../components/AppText'
 import Button from '../components/Button'
 import EmptyState from '../components/EmptyState'
+import ListRow from '../components/ListRow'
 import Notice from '../components/Notice'
 import RoofGauges from '../components/roof/RoofGauges'
+import RowGroup from '../components/RowGroup'
 import ScrollScreen from '../components/ScrollScreen'
 import { useCompassStatus } from '../hooks/useCompassStatus'
 import { useCountdown } from '../hooks/useCountdown'
@@ -83,10 +84,9 @@ export default function MeasureRoofScreen({ navigation, route }) {
       {compass.needsCalibration && (
         <Notice kind="warning" body={translate('roof.measure.poorCompass')} />
       )}
-      <AppText className="px-1 pt-2">{translate('roof.measure.instructions')}</AppText>
-      <AppText tone="secondary" className="px-1">
-        {translate('roof.measure.delayedHint')}
-      </AppText>
+      <RowGroup footnote={translate('roof.measure.delayedHint')}>
+        <ListRow icon="phone-portrait-outline" title={translate('roof.measure.instructions')} />
+      </RowGroup>
     </ScrollScreen>
   )
 }

@@ -12,6 +12,8 @@ import SkyCard from './SkyCard'
 const CURVE_HEIGHT = 112
 const STRIP_HEIGHT = 10
 const CURVE_STYLE = { marginTop: 6 }
+const DURATION_STYLE = { fontSize: 36, lineHeight: 44 }
+const POLAR_STYLE = { fontSize: 24 }
 const CARD_STYLE = { paddingBottom: 8 }
 
 export default function DaylightCard({ day, now }) {
@@ -24,7 +26,7 @@ export default function DaylightCard({ day, now }) {
       <AppText variant="caption">
         {translate('lightTimes.daylightOnDate', { date: formatter.formatDate(day.localDate) })}
       </AppText>
-      <AppText variant="display" style={!day.polarState && { fontSize: 36, lineHeight: 44 }}>
+      <AppText variant="display" style={day.polarState ? POLAR_STYLE : DURATION_STYLE}>
         {day.polarState
           ? translate(`lightTimes.${day.polarState}`)
           : formatDurationMs(day.daylightMs, formatter)}

@@ -56,9 +56,9 @@ export default function LocationForm({ draft, fields, onChange, onChooseTimeZone
         error={hasTriedSubmit && !coordinates && translate('location.coordinatesError')}
         onChangeText={(coordinatesText) => onChange({ ...draft, coordinatesText })}
       />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {HEMISPHERE_SWITCHES.map(({ axis, positiveKey, negativeKey }) => (
-          <View key={axis} className="flex-1">
+          <View key={axis} className="grow">
             <SegmentedControl
               surface="background"
               label={translate(`location.hemisphere.${axis}`)}

@@ -32,7 +32,7 @@ export default function TimeZoneList({ coordinates, timeZone, onSelect }) {
           <ListRow
             key={zone}
             title={formatter.formatTimeZone(zone, clock.getNow())}
-            subtitle={zone}
+            subtitle={zone === 'UTC' ? undefined : zone}
             value={formatter.formatTime(clock.getNow(), zone)}
             tone={zone === timeZone ? 'accent' : 'primary'}
             aria-selected={zone === timeZone}

@@ -4,6 +4,10 @@ import { useLayoutSize } from '../../hooks/useLayoutSize'
 import AppText from '../AppText'
 import Card from '../Card'
 import SkyEditor from '../SkyEditor'
+import SkyLegend from '../SkyLegend'
+
+/** Fixed, so that the diagram does not move when a stroke adds an item to the legend. */
+const LEGEND_HEIGHT = 76
 
 /** Holds the stroke in progress, so that a move re-renders the diagram and not the screen. */
 function StrokeEditor({ site, editor: { obstruction, editObstruction, commit }, size }) {
@@ -46,6 +50,11 @@ export default function EditorStage({ site, editor, hint }) {
               editor={editor}
               size={Math.floor(Math.min(size.width, size.height))}
             />
+          )}
+          {size && size.height - size.width >= LEGEND_HEIGHT && (
+            <View className="justify-center px-2" style={{ height: LEGEND_HEIGHT }}>
+              <SkyLegend obstruction={site.obstruction} />
+            </View>
           )}
         </View>
       </View>

@@ -20,7 +20,7 @@ export default function SitesSkeleton() {
         aria-label={translate('sites.loading')}
         className="gap-2.5 px-4"
       >
-        <Card className="h-[164px]" />
+        <Card className="h-[168px]" />
         {ROW_OPACITIES.map((opacity) => (
           <Card
             key={opacity}

@@ -42,7 +42,9 @@ function SiteOutlook({ site, onPress }) {
           </AppText>
           <Icon name="chevron-forward" size={17} />
         </View>
-        <AppText variant="figure">{headline}</AppText>
+        <AppText variant="figure" className="pb-1">
+          {headline}
+        </AppText>
         <DrawingView
           drawing={createCompactDayCurve({
             day,

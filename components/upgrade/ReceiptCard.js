@@ -18,7 +18,7 @@ export default function ReceiptCard({ receiptCode }) {
         <AppText variant="caption" tone="secondary">
           {translate('upgrade.active.code')}
         </AppText>
-        <AppText selectable isTabular variant="title">
+        <AppText selectable variant="title">
           {receiptCode}
         </AppText>
         <AppText variant="caption" tone="secondary">

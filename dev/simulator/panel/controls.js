@@ -14,7 +14,9 @@ export const CONTROL_GROUPS = {
     {
       name: 'panorama',
       label: 'Panorama',
-      options: Object.fromEntries(Object.keys(PANORAMAS).map((name) => [name, name])),
+      options: Object.fromEntries(
+        Object.keys(PANORAMAS).map((name) => [name[0].toUpperCase() + name.slice(1), name]),
+      ),
     },
     { name: 'location', label: 'Location', options: { ...LOCATIONS, 'No GPS fix': null } },
     { name: 'now', label: 'Date', type: 'date', shouldRestart: true },

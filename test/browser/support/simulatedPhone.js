@@ -11,6 +11,7 @@ const SETTING_NAMES = [...Object.keys(DEFAULT_SETTINGS), 'pose']
 /** English without a region would be American. This is the locale of the Jest fakes. */
 const EUROPEAN_ENGLISH = {
   regionCode: 'DE',
+  currencyCode: 'EUR',
   currencySymbol: '€',
   uses24HourClock: true,
   firstWeekday: 1,
