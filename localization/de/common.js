@@ -588,7 +588,7 @@ export default {
     faceNumber: 'Fläche %{number}',
     faceYield: '%{energy} kWh pro Jahr von dieser Fläche',
     faceSize: 'Leistung der Fläche',
-    systemSize: 'Anlagenleistung',
+    systemSize: 'Leistung',
     price: 'Preis pro kWh',
     decrease: '%{label}: ein Grad weniger',
     increase: '%{label}: ein Grad mehr',
