@@ -33,6 +33,7 @@ export default function SegmentedControl({ label, options, value, onChange, surf
             >
               <AppText
                 variant="label"
+                maxFontSizeMultiplier={1.3}
                 tone={isSelected ? 'primary' : 'secondary'}
                 className="text-center"
               >
