@@ -18,7 +18,7 @@ function HeadingText({ tracker }) {
     return pose ? formatBearing(pose.azimuthDeg) : '–'
   }, POLL_INTERVAL_MS)
   return (
-    <AppText isTabular variant="heading" className="min-w-[58px] text-center" {...TEXT_PROPS}>
+    <AppText isTabular variant="heading" {...TEXT_PROPS}>
       {bearing}
     </AppText>
   )
@@ -33,15 +33,16 @@ export default function CompassBadge({ tracker, compass, onPress }) {
       aria-label={text}
       accessibilityHint={translate('scan.compass.hint')}
       containerStyle={{ flexShrink: 1 }}
-      className="min-h-11 flex-row items-center gap-1.5 rounded-full border py-1 pl-3 pr-3.5"
+      className="min-h-11 flex-row flex-wrap content-center items-center justify-center gap-x-1 rounded-full border py-0.5 pl-2 pr-3"
       style={{ backgroundColor: palette.toolbar, borderColor: palette.hairline }}
       onPress={onPress}
     >
-      <View className="h-2 w-2 rounded-full" style={{ backgroundColor: palette[tone] }} />
-      <View>
+      {/* The minimum width fits the longest bearing, so a turn neither resizes nor rewraps the badge. */}
+      <View className="min-w-[86px] flex-row items-center justify-center gap-1.5">
+        <View className="h-2 w-2 rounded-full" style={{ backgroundColor: palette[tone] }} />
         <HeadingText tracker={tracker} />
       </View>
-      <AppText variant="caption" className="shrink" {...TEXT_PROPS}>
+      <AppText variant="caption" className="shrink text-center" {...TEXT_PROPS}>
         {text}
       </AppText>
     </PressableScale>

@@ -7,6 +7,8 @@ import { useLayoutSize } from '../../hooks/useLayoutSize'
 import { useTranslation } from '../../hooks/useTranslation'
 import AppText from '../AppText'
 import Button from '../Button'
+import Icon from '../Icon'
+import PressableScale from '../PressableScale'
 import SaveFailedNotice from '../SaveFailedNotice'
 import SkyEditor from '../SkyEditor'
 import FallbackNotice from './FallbackNotice'
@@ -23,19 +25,23 @@ export default function DiagramScan({ session, onOpenMenu, onChangeLocation }) {
   const time = useScanTime(location.timeZone)
   const scene = useSkyScene({ location, time, skyOptions })
   const [area, handleAreaLayout] = useLayoutSize(useSafeAreaFrame())
+  const coordinates = formatter.formatCoordinates(location)
 
   return (
     <View className="flex-1 gap-2">
       <ScanTopBar surface="card" onClose={exit.close} onOpenMenu={onOpenMenu}>
-        <Button
-          isCompact
-          variant="plain"
-          icon="location-outline"
-          label={formatter.formatCoordinates(location)}
+        <PressableScale
+          aria-label={coordinates}
           accessibilityHint={translate('location.change')}
           containerStyle={{ flexShrink: 1 }}
+          className="min-h-11 flex-row items-center gap-1.5"
           onPress={onChangeLocation}
-        />
+        >
+          <Icon name="location-outline" size={16} tone="secondary" />
+          <AppText variant="label" tone="secondary" maxFontSizeMultiplier={1.3} className="shrink">
+            {coordinates}
+          </AppText>
+        </PressableScale>
       </ScanTopBar>
       <View className="gap-2 px-3">
         <FallbackNotice

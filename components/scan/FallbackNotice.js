@@ -18,7 +18,7 @@ export default function FallbackNotice({ reason, onRequestCamera }) {
       style={{ backgroundColor: palette.card }}
     >
       <Icon name={reason === 'noMotion' ? 'compass-outline' : 'camera-outline'} tone="warning" />
-      <AppText variant="caption" maxFontSizeMultiplier={1.3} className="flex-1">
+      <AppText variant="caption" maxFontSizeMultiplier={1.3} className="flex-1 py-1 pr-1.5">
         {translate(`scan.fallback.reasons.${reason}`)}
       </AppText>
       {reason !== 'noMotion' && (
@@ -26,6 +26,7 @@ export default function FallbackNotice({ reason, onRequestCamera }) {
           isCompact
           variant="secondary"
           label={translate(`scan.fallback.actions.${reason}`)}
+          maxFontSizeMultiplier={1.2}
           containerStyle={{ maxWidth: '50%' }}
           onPress={onAction}
         />

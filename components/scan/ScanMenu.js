@@ -47,6 +47,7 @@ export default function ScanMenu({ session, onChangeLocation, onClose }) {
         role="button"
         aria-label={translate('scan.menu.close')}
         className="absolute inset-0"
+        style={{ backgroundColor: palette.outline }}
         onPress={onClose}
       />
       <FadeIn offsetY={-8} style={{ width: 300, maxWidth: '100%', flexShrink: 1 }}>

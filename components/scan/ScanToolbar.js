@@ -10,7 +10,8 @@ import ToolButton from './ToolButton'
 function ScanToolbar({ session: { mode, skyOptions, photos, exit }, onAlign }) {
   const translate = useTranslation()
   return (
-    <View className="flex-row items-center justify-between gap-0.5">
+    // The controls align at the top, so that a label on two lines does not move its icon.
+    <View className="flex-row items-start justify-between gap-0.5 pt-[9px]">
       <ToolButton
         canShrink
         icon="analytics"
@@ -24,28 +25,31 @@ function ScanToolbar({ session: { mode, skyOptions, photos, exit }, onAlign }) {
         isOn={skyOptions.isMoonVisible}
         onPress={skyOptions.toggleMoon}
       />
-      {mode.activeTool === 'trace' ? (
-        <ShutterButton
-          icon={mode.isTracing ? 'pause' : 'pencil'}
-          label={translate(mode.isTracing ? 'scan.map.pauseTracing' : 'scan.map.startTracing')}
-          onPress={() => mode.setIsTracing(!mode.isTracing)}
-        />
-      ) : (
-        <ShutterButton
-          label={translate('scan.toolbar.shutter', {
-            photoCount: photos.count,
-            maxCount: MAX_PHOTO_COUNT,
-          })}
-          count={photos.count}
-          isBusy={photos.isCapturing}
-          isDimmed={photos.count >= MAX_PHOTO_COUNT}
-          onPress={photos.capture}
-        />
-      )}
+      <View className="-mt-[9px]">
+        {mode.activeTool === 'trace' ? (
+          <ShutterButton
+            icon={mode.isTracing ? 'pause' : 'pencil'}
+            label={translate(mode.isTracing ? 'scan.map.pauseTracing' : 'scan.map.startTracing')}
+            onPress={() => mode.setIsTracing(!mode.isTracing)}
+          />
+        ) : (
+          <ShutterButton
+            label={translate('scan.toolbar.shutter', {
+              photoCount: photos.count,
+              maxCount: MAX_PHOTO_COUNT,
+            })}
+            count={photos.count}
+            isBusy={photos.isCapturing}
+            isDimmed={photos.count >= MAX_PHOTO_COUNT}
+            onPress={photos.capture}
+          />
+        )}
+      </View>
       <ToolButton icon="locate" label={translate('scan.toolbar.align')} onPress={onAlign} />
       <Button
         isCompact
         label={translate('general.done')}
+        maxFontSizeMultiplier={1}
         disabled={photos.isCapturing}
         onPress={exit.finish}
       />

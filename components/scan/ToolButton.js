@@ -10,7 +10,7 @@ export default function ToolButton({ icon, label, isOn, canShrink = false, ...pr
       aria-label={label}
       aria-selected={isOn}
       containerStyle={{ maxWidth: 72, flexShrink: canShrink ? 1 : 0 }}
-      className="min-h-11 min-w-11 items-center justify-center gap-0.5"
+      className="min-h-11 min-w-11 items-center gap-0.5 pt-0.5"
       {...props}
     >
       <Icon name={isOn ? icon : `${icon}-outline`} size={23} tone={tone} />

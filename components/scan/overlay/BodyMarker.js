@@ -7,7 +7,7 @@ import MoonIcon from '../../MoonIcon'
 import SkyAnchor from './SkyAnchor'
 
 const SUN_SIZE = 60
-const MOON_SIZE = 30
+const MOON_SIZE = 26
 
 const SunDisc = memo(function SunDisc({ size }) {
   const palette = usePalette()

@@ -23,7 +23,7 @@ export default function Reticle({ mode }) {
     <View className="absolute inset-0 items-center justify-center">
       <Svg width={SIZE} height={SIZE} viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`}>
         {renderSight(palette.outline, 4)}
-        {renderSight(mode.isTracing ? palette.good : palette.primary, 2)}
+        {renderSight(palette.primary, 2)}
       </Svg>
     </View>
   )

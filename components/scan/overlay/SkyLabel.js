@@ -4,13 +4,14 @@ import { usePalette } from '../../../hooks/usePalette'
 import { fonts } from '../../theme'
 import SkyAnchor from './SkyAnchor'
 
-const HEIGHT = 56
+const HEIGHT = 60
 const PADDING = 12
 const MAX_CHARACTER_WIDTH_EM = 0.75
 
 // Hours sit above their arc and events below, so that a peak near noon hides neither.
+// The offset of an hour clears the disc of a sun or moon on its mark.
 const TEXT_LAYOUTS = {
-  hour: { fontSize: 13, baselineY: -11 },
+  hour: { fontSize: 13, baselineY: -15 },
   event: { fontSize: 12.5, baselineY: 23 },
   compass: { fontSize: 17, baselineY: -11 },
 }
