@@ -41,13 +41,12 @@ const SCREEN_PATHS = {
 }
 
 function isControl({ type, props }) {
-  const isInteractive = props.onClick || type === 'TextInput' || type === 'RNCSlider'
+  const isInteractive = props.onClick || props.onAccessibilityAction || type === 'TextInput'
   return typeof type === 'string' && Boolean(isInteractive) && props.accessible !== false
 }
 
 function isDescribed({ type, props }) {
-  const hasNativeRole = type === 'TextInput' || type === 'RNCSlider'
-  const hasRole = hasNativeRole || props.role || props.accessibilityRole
+  const hasRole = type === 'TextInput' || props.role || props.accessibilityRole
   return hasRole && (props['aria-label'] || props.accessibilityLabel)
 }
 

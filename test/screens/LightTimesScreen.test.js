@@ -86,7 +86,9 @@ describe('for a site', () => {
     await pressButton(/^Change location/)
     typeCoordinates('35.01, 135.77')
     await pressButton('Use this location')
-    expect(screen.getByText(/^35.010°.*Tokyo time \(UTC\+9\)$/)).toBeOnTheScreen()
+    expect(
+      screen.getByLabelText(/^Change location, 35.010°.*Tokyo time \(UTC\+9\)$/),
+    ).toBeOnTheScreen()
   })
 })
 
@@ -95,7 +97,7 @@ describe('without a site', () => {
 
   test("a GPS fix takes the device's zone", async () => {
     await openWithoutSite((location) => location.setFix({ lat: 47.37, lon: 8.54 }))
-    expect(await screen.findByText(/^47.370°.*Berlin time/)).toBeOnTheScreen()
+    expect(await screen.findByLabelText(/^Change location, 47.370°.*Berlin time/)).toBeOnTheScreen()
   })
 
   test('a last known fix is offered with its age', async () => {
@@ -109,7 +111,7 @@ describe('without a site', () => {
     })
     expect(await screen.findByText(/3 hours ago$/)).toBeOnTheScreen()
     await pressButton('Use last known location')
-    expect(screen.getByText(/^52.500°.*Berlin time/)).toBeOnTheScreen()
+    expect(screen.getByLabelText(/^Change location, 52.500°.*Berlin time/)).toBeOnTheScreen()
   })
 
   test('Silent 0, 0: with location denied, an empty form shows an error and no times', async () => {
@@ -126,7 +128,7 @@ describe('without a site', () => {
     typeCoordinates('33.87, 151.21')
     fireEvent.press(screen.getByRole('tab', { name: 'South' }))
     await pressButton('Use this location')
-    expect(screen.getByText(/^33.870°\sS.*Sydney time/)).toBeOnTheScreen()
+    expect(screen.getByLabelText(/^Change location, 33.870°\sS.*Sydney time/)).toBeOnTheScreen()
   })
 
   test('the time zone can be changed by search', async () => {
@@ -137,7 +139,7 @@ describe('without a site', () => {
     fireEvent.changeText(screen.getByLabelText('Search for a city'), 'lisb')
     await pressButton(/^Lisbon time/)
     await pressButton('Use this location')
-    expect(screen.getByText(/^38.880°.*Lisbon time/)).toBeOnTheScreen()
+    expect(screen.getByLabelText(/^Change location, 38.880°.*Lisbon time/)).toBeOnTheScreen()
   })
 
   test('typed text is kept when the sheet closes', async () => {
