@@ -1,17 +1,33 @@
 import { View } from 'react-native'
+import { useCardWidth } from '../../hooks/useCardWidth'
 import { useFormatter } from '../../hooks/useFormatter'
 import { useTranslation } from '../../hooks/useTranslation'
+import { clamp } from '../../utils/angles'
 import AppText from '../AppText'
 
-/** The combined length of energy and value that fits a small phone in the largest type. */
-const MAX_HERO_CHARACTER_COUNT = 12
+const FONT_SIZES = { min: 26, max: 44 }
+const SMALL_VALUE_STYLE = { fontSize: 18 }
+const CHARACTER_WIDTHS = { energyEm: 0.53, unit: 7.8, value: 12.5 }
+const GAP_WIDTH = 18
+
+/**
+ * The font size at which the energy shares one line with its unit and value. A unit that wrapped
+ * when the energy gains a digit would move the sliders during a drag.
+ */
+function getEnergyFontSize({ cardWidth, energyText, unitText, valueText }) {
+  const { energyEm, unit, value } = CHARACTER_WIDTHS
+  const freeWidth = cardWidth - GAP_WIDTH - unitText.length * unit - valueText.length * value
+  return clamp(Math.floor(freeWidth / energyText.length / energyEm), FONT_SIZES.min, FONT_SIZES.max)
+}
 
 export default function YieldHeadline({ report, isClearSky }) {
   const translate = useTranslation()
   const formatter = useFormatter()
   const energyText = formatter.formatEstimate(report.yearlyKWh)
   const valueText = formatter.formatMoneyEstimate(report.yearlyValue)
-  const isLong = energyText.length + valueText.length > MAX_HERO_CHARACTER_COUNT
+  const unitText = translate('general.kWhPerYear')
+  const cardWidth = useCardWidth()
+  const fontSize = getEnergyFontSize({ cardWidth, energyText, unitText, valueText })
   const [low, high] = report.likelyRangeKWh.map(formatter.formatEstimate)
 
   return (
@@ -25,17 +41,25 @@ export default function YieldHeadline({ report, isClearSky }) {
         <View accessible className="-mt-1 shrink flex-row flex-wrap items-baseline gap-x-1.5">
           <AppText
             testID="yearly-kwh"
-            variant={isLong ? 'display' : 'hero'}
+            variant="hero"
+            style={{ fontSize }}
             isTabular
             numberOfLines={1}
             adjustsFontSizeToFit
           >
             {energyText}
           </AppText>
-          <AppText tone="secondary">{translate('general.kWhPerYear')}</AppText>
+          <AppText tone="secondary">{unitText}</AppText>
         </View>
         <View accessible className="max-w-[50%] items-end">
-          <AppText variant="figure" tone="good" isTabular numberOfLines={1} adjustsFontSizeToFit>
+          <AppText
+            variant="figure"
+            tone="good"
+            isTabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={fontSize === FONT_SIZES.min && SMALL_VALUE_STYLE}
+          >
             {valueText}
           </AppText>
           <AppText variant="caption" tone="secondary">

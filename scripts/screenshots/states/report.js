@@ -64,7 +64,10 @@ export const states = [
   createState('clear-sky', { tapKeys: ['report.clearSky'] }),
   createState('at-optimum', { tapKeys: ['report.optimum.apply'] }),
   createState('invalid-field', {
-    prepare: (phone) => phone.fill(phone.translate('report.systemSize'), '5000'),
+    async prepare(phone) {
+      await phone.fill(phone.translate('report.systemSize'), '5000')
+      await scrollTo('report.optimum.apply')(phone)
+    },
   }),
   createState('two-faces', { siteChanges: { roofFaces: createFaces(2) } }),
   createState('six-faces', { siteChanges: { roofFaces: createFaces(6) } }),
@@ -107,10 +110,12 @@ export const states = [
   createState('sky-no-photos', {
     siteChanges: { obstruction: createPartialObstruction(130, 220) },
     tapKeys: ['report.tabs.sky'],
+    prepare: scrollTo('report.photos.emptyTitle'),
   }),
   createState('sky-missing-photo', {
     photoCount: 2,
     files: { [getPhotoPath('demo-1', 'photo-2')]: null },
     tapKeys: ['report.tabs.sky'],
+    prepare: scrollTo('report.rescan'),
   }),
 ]
