@@ -38,20 +38,22 @@ export function createLegendItem(item) {
   ])
 }
 
+function createChartHeading(translate) {
+  return createRow({ gap: 14, alignItems: 'center' }, [
+    createText('heading', translate('export.document.monthlyTitle'), { flex: 1 }),
+    ...[
+      { label: translate('export.document.yield'), colorKey: 'accent', style: 'fill' },
+      { label: translate('export.document.lostToShade'), colorKey: 'raised', style: 'fill' },
+    ].map(createLegendItem),
+  ])
+}
+
 /** The bars stand above the table's columns, so the chart's month labels head the table. */
 function createChartRow({ report, contentWidth, translate, formatter }, height) {
   const { left } = createChartLayout({ ...report, width: contentWidth, height, formatter })
   const width = contentWidth - LABEL_WIDTH - YEAR_WIDTH + left
   const chart = createYieldChart({ report, width, height, palette: printColors, formatter })
-  const legendItems = [
-    { label: translate('export.document.yield'), colorKey: 'accent', style: 'fill' },
-    { label: translate('export.document.lostToShade'), colorKey: 'raised', style: 'fill' },
-  ]
-  return createRow({ height }, [
-    createColumn(
-      { width: LABEL_WIDTH - left, gap: 4, paddingTop: 4 },
-      legendItems.map(createLegendItem),
-    ),
+  return createRow({ height, justifyContent: 'flex-end' }, [
     createDrawingNode(chart),
     createText('caption', translate('export.document.year'), {
       width: YEAR_WIDTH,
@@ -95,7 +97,8 @@ export function createMonthlySection(context, chartHeight) {
       createText('strong', cells.at(-1), { width: YEAR_WIDTH, textAlign: 'right', fontSize }),
     ])
   })
-  return createSection(translate('export.document.monthlyTitle'), [
+  return createColumn({ gap: 6 }, [
+    createChartHeading(translate),
     createColumn({}, [createChartRow(context, chartHeight), ...rows]),
     getClimateProvenance().kind === 'modelled' &&
       createText('caption', translate('climate.estimatedMonths')),
