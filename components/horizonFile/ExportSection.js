@@ -6,12 +6,12 @@ import { HORIZON_FORMATS } from '../../utils/shade/horizonFileFormats'
 import { getCoveragePct } from '../../utils/shade/obstruction'
 import ExportFailure from '../export/ExportFailure'
 import ListRow from '../ListRow'
+import Notice from '../Notice'
 import RowGroup from '../RowGroup'
 
 /** What a horizon file of this obstruction leaves out; undefined when it is complete. */
 function describeOmissions({ horizon, ceiling, deciduous }, translate, formatter) {
   const coveragePct = getCoveragePct(horizon)
-  if (coveragePct === 0) return translate('horizonFile.export.unscanned')
   const coverage = formatter.formatPercent(Math.floor(coveragePct))
   const sentences = [
     coveragePct < 100 && translate('horizonFile.export.partlyMapped', { coverage }),
@@ -37,9 +37,10 @@ export default function ExportSection({ site }) {
   )
   return (
     <>
+      {isUnscanned && <Notice body={translate('horizonFile.export.unscanned')} />}
       <RowGroup
         title={translate('horizonFile.export.title')}
-        footnote={describeOmissions(site.obstruction, translate, formatter)}
+        footnote={!isUnscanned && describeOmissions(site.obstruction, translate, formatter)}
       >
         {Object.entries(HORIZON_FORMATS).map(([formatName, { toolName }]) => (
           <ListRow
