@@ -724,7 +724,7 @@ export default {
       invitation: 'Nascer do sol, hora dourada e lua em qualquer lugar',
       startsAt: {
         goldenHour: 'Hora dourada em %{duration}',
-        blueHour: 'Hora azul daqui a %{duration}',
+        blueHour: 'Hora azul em %{duration}',
       },
       endsAt: { goldenHour: 'Hora dourada até às %{time}', blueHour: 'Hora azul até às %{time}' },
       continues: { goldenHour: 'Luz dourada todo o dia', blueHour: 'Hora azul todo o dia' },
