@@ -1,7 +1,6 @@
 // Usage: npm run evaluate:sweep -- <reference directory>
 // A simulated user follows the guidance through the app's own pipeline, under three skies and on
-// both platforms. The skyline error's limit applies to the mean of a scene's six sweeps, and the
-// other limits to the worst sweep.
+// both platforms. Every limit applies to the worst of a scene's six sweeps.
 
 import path from 'node:path'
 import { createSiteFixture } from '../../test/fixtures/sites'
@@ -67,11 +66,11 @@ async function evaluateScene({ name, variants }, sceneIndex) {
     unit: 's',
     max: MAX_DURATION_S,
   })
-  printRow('Mean skyline error', getMean(getValues('errorDeg')), {
+  printRow('Mean skyline error, worst sweep', getWorst('errorDeg'), {
     unit: '°',
     max: limits.errorDeg,
   })
-  printRow('Mean skyline error, worst sweep', getWorst('errorDeg'), { unit: '°' })
+  printRow('Mean skyline error, all sweeps', getMean(getValues('errorDeg')), { unit: '°' })
   printRow('Solar access error, worst sweep', getWorst('accessPoints'), {
     unit: 'points',
     max: limits.accessPoints,
