@@ -1,10 +1,7 @@
 import Card from '../components/Card'
 import ExportSection from '../components/horizonFile/ExportSection'
 import ImportSection from '../components/horizonFile/ImportSection'
-import SaveFailedNotice from '../components/SaveFailedNotice'
-import ScreenFrame from '../components/ScreenFrame'
-import ScreenHeader from '../components/ScreenHeader'
-import ScrollContent from '../components/ScrollContent'
+import ScrollScreen from '../components/ScrollScreen'
 import SkyDiagram from '../components/SkyDiagram'
 import { useSite } from '../hooks/useSite'
 import { useTranslation } from '../hooks/useTranslation'
@@ -15,16 +12,12 @@ export default function HorizonFilesScreen({ route }) {
   const translate = useTranslation()
   const site = useSite(route.params.siteId)
   return (
-    <ScreenFrame>
-      <ScreenHeader title={translate('horizonFile.title')} subtitle={site.name} />
-      <ScrollContent>
-        <SaveFailedNotice />
-        <Card isPadded={false} className="items-center py-2">
-          <SkyDiagram site={{ ...site, photos: undefined }} size={DIAGRAM_SIZE} />
-        </Card>
-        <ImportSection site={site} />
-        <ExportSection site={site} />
-      </ScrollContent>
-    </ScreenFrame>
+    <ScrollScreen title={translate('horizonFile.title')} subtitle={site.name}>
+      <Card isPadded={false} className="items-center py-2">
+        <SkyDiagram site={{ ...site, photos: undefined }} size={DIAGRAM_SIZE} />
+      </Card>
+      <ImportSection site={site} />
+      <ExportSection site={site} />
+    </ScrollScreen>
   )
 }

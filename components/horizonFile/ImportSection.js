@@ -1,8 +1,7 @@
 import { useState } from 'react'
-import { useDispatch } from 'react-redux'
+import { useEditSite } from '../../hooks/useEditSite'
 import { useHorizonImport } from '../../hooks/useHorizonImport'
 import { useTranslation } from '../../hooks/useTranslation'
-import { editSite } from '../../store/siteActions'
 import { describeImportError } from '../../utils/shade/horizonFileImport'
 import ListRow from '../ListRow'
 import Notice from '../Notice'
@@ -13,18 +12,18 @@ import ImportPreview from './ImportPreview'
 /** Picks a horizon file, previews it, and changes the site only when the user confirms. */
 export default function ImportSection({ site }) {
   const translate = useTranslation()
-  const dispatch = useDispatch()
+  const saveChanges = useEditSite(site.id)
   const task = useHorizonImport(site)
   const [replacedObstruction, setReplacedObstruction] = useState(null)
 
   function handleConfirm(obstruction) {
     setReplacedObstruction(site.obstruction)
-    dispatch(editSite(site.id, { obstruction }))
+    saveChanges({ obstruction })
     task.reset()
   }
 
   function handleUndo() {
-    dispatch(editSite(site.id, { obstruction: replacedObstruction }))
+    saveChanges({ obstruction: replacedObstruction })
     setReplacedObstruction(null)
   }
 

@@ -6,8 +6,8 @@ import { createLightStrip } from '../../utils/drawing/lightStrip'
 import { formatDurationMs } from '../../utils/format/lightText'
 import AppText from '../AppText'
 import DrawingView from '../DrawingView'
+import GradientCard from '../GradientCard'
 import { colors } from '../theme'
-import SkyCard from './SkyCard'
 
 const CURVE_HEIGHT = 112
 const STRIP_HEIGHT = 10
@@ -22,7 +22,7 @@ export default function DaylightCard({ day, now }) {
   const options = { day, now, formatter, width: useCardWidth(), palette: colors }
 
   return (
-    <SkyCard style={CARD_STYLE}>
+    <GradientCard style={CARD_STYLE}>
       <AppText variant="caption">
         {translate('lightTimes.daylightOnDate', { date: formatter.formatDate(day.localDate) })}
       </AppText>
@@ -42,6 +42,6 @@ export default function DaylightCard({ day, now }) {
         drawing={createLightStrip({ ...options, periods: day.periods, height: STRIP_HEIGHT })}
       />
       <DrawingView drawing={createHourAxis(options)} />
-    </SkyCard>
+    </GradientCard>
   )
 }

@@ -5,7 +5,7 @@ import { useNow } from '../../hooks/useNow'
 import { useServices } from '../../hooks/useServices'
 import { useTranslation } from '../../hooks/useTranslation'
 import { getInstant, getLocalDate, hasDifferentOffset } from '../../utils/astronomy/localTime'
-import { MS_PER_MINUTE } from '../../utils/calendar'
+import { MS_PER_MINUTE, NOON_MINUTES } from '../../utils/calendar'
 import DatePickerSheet from '../DatePickerSheet'
 import IconButton from '../IconButton'
 import Notice from '../Notice'
@@ -31,7 +31,7 @@ export default function LightTimesView({ location, onChangeLocation, onMapShade 
   const localDate = chosenDate ?? todayDate
   const day = useLightDay(location, localDate)
   const locationText = location.name ?? formatter.formatCoordinates(location)
-  const zoneText = formatter.formatTimeZone(timeZone, getInstant(localDate, 12 * 60, timeZone))
+  const zoneText = formatter.formatTimeZone(timeZone, getInstant(localDate, NOON_MINUTES, timeZone))
 
   return (
     <>

@@ -4,12 +4,8 @@ import { useFormatter } from '../../hooks/useFormatter'
 import { usePalette } from '../../hooks/usePalette'
 import { useServices } from '../../hooks/useServices'
 import { useTranslation } from '../../hooks/useTranslation'
-import {
-  createMonthGrid,
-  getDateParts,
-  getMonthStart,
-  listWeekdayIndexes,
-} from '../../utils/astronomy/monthGrid'
+import { createMonthGrid, getMonthStart, listWeekdayIndexes } from '../../utils/astronomy/monthGrid'
+import { getDateParts } from '../../utils/calendar'
 import AppText from '../AppText'
 import IconButton from '../IconButton'
 import PressableScale from '../PressableScale'

@@ -1,6 +1,7 @@
 import { View } from 'react-native'
 import { useFormatter } from '../../hooks/useFormatter'
-import { getDateParts, listSurroundingDates } from '../../utils/astronomy/monthGrid'
+import { listSurroundingDates } from '../../utils/astronomy/monthGrid'
+import { getDateParts } from '../../utils/calendar'
 import AppText from '../AppText'
 import PressableScale from '../PressableScale'
 

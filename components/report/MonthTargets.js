@@ -2,7 +2,7 @@ import { memo } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { useFormatter } from '../../hooks/useFormatter'
 import { createRange } from '../../utils/arrays'
-import { MONTH_COUNT } from '../../utils/yield/meanYear'
+import { MONTH_COUNT } from '../../utils/calendar'
 
 /** Twelve transparent buttons over a drawing's months, laid out along `direction`. */
 function MonthTargets({ direction, left = 0, bottom = 0, selectedMonthIndex, onSelect }) {

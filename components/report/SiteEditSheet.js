@@ -1,7 +1,6 @@
 import { useState } from 'react'
-import { useDispatch } from 'react-redux'
+import { useEditSite } from '../../hooks/useEditSite'
 import { useTranslation } from '../../hooks/useTranslation'
-import { editSite } from '../../store/siteActions'
 import { LIMITS } from '../../utils/input/limits'
 import Button from '../Button'
 import ListRow from '../ListRow'
@@ -15,12 +14,12 @@ import TextField from '../TextField'
  * beneath it, because iOS presents a second modal only from the first.
  */
 export default function SiteEditSheet({ site, locationText, onClose }) {
-  const dispatch = useDispatch()
+  const saveChanges = useEditSite(site.id)
   const translate = useTranslation()
   const [isEditingLocation, setIsEditingLocation] = useState(false)
 
   function handleSubmitLocation(location) {
-    dispatch(editSite(site.id, location))
+    saveChanges(location)
     setIsEditingLocation(false)
   }
 
@@ -31,7 +30,7 @@ export default function SiteEditSheet({ site, locationText, onClose }) {
         label={translate('sites.name')}
         value={site.name}
         limits={LIMITS.name}
-        onChange={(name) => dispatch(editSite(site.id, { name }))}
+        onChange={(name) => saveChanges({ name })}
       />
       <RowGroup>
         <ListRow

@@ -5,7 +5,7 @@ import RowGroup from '../RowGroup'
 import LightTimesRow from './LightTimesRow'
 import PhotoStrip from './PhotoStrip'
 import RouteRow from './RouteRow'
-import SkyCard from './SkyCard'
+import SkyDiagramCard from './SkyDiagramCard'
 
 export default function SkyTab({ site }) {
   const translate = useTranslation()
@@ -15,7 +15,7 @@ export default function SkyTab({ site }) {
 
   return (
     <>
-      <SkyCard site={site} />
+      <SkyDiagramCard site={site} />
       <PhotoStrip site={site} />
       <RowGroup>
         <RouteRow

@@ -3,7 +3,7 @@ import RowGroup from '../RowGroup'
 import LightTimesRow from './LightTimesRow'
 import MethodRow from './MethodRow'
 import RouteRow from './RouteRow'
-import SkyCard from './SkyCard'
+import SkyDiagramCard from './SkyDiagramCard'
 import SunHoursCard from './SunHoursCard'
 
 const DIAGRAM_SIZE = 250
@@ -13,7 +13,7 @@ export default function SunHoursTab({ site }) {
   return (
     <>
       <SunHoursCard site={site} />
-      <SkyCard site={site} maxSize={DIAGRAM_SIZE} />
+      <SkyDiagramCard site={site} maxSize={DIAGRAM_SIZE} />
       <RowGroup>
         <LightTimesRow siteId={site.id} />
         <RouteRow

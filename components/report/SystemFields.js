@@ -1,16 +1,15 @@
 import { memo } from 'react'
 import { View } from 'react-native'
-import { useDispatch } from 'react-redux'
+import { useEditSite } from '../../hooks/useEditSite'
 import { useFormatter } from '../../hooks/useFormatter'
 import { useTranslation } from '../../hooks/useTranslation'
-import { editSite } from '../../store/siteActions'
 import { LIMITS } from '../../utils/input/limits'
 import NumberField from '../NumberField'
 
 const COLUMN_STYLE = { flex: 1 }
 
 function SystemFields({ site, faceIndex, onEditFace }) {
-  const dispatch = useDispatch()
+  const saveChanges = useEditSite(site.id)
   const translate = useTranslation()
   const formatter = useFormatter()
   return (
@@ -32,7 +31,7 @@ function SystemFields({ site, faceIndex, onEditFace }) {
         limits={LIMITS.pricePerKWh}
         minFractionDigits={2}
         containerStyle={COLUMN_STYLE}
-        onChange={(pricePerKWh) => dispatch(editSite(site.id, { pricePerKWh }))}
+        onChange={(pricePerKWh) => saveChanges({ pricePerKWh })}
       />
     </View>
   )

@@ -1,11 +1,10 @@
 import { memo } from 'react'
-import { useDispatch } from 'react-redux'
+import { useEditSite } from '../../hooks/useEditSite'
 import { useTranslation } from '../../hooks/useTranslation'
-import { editSite } from '../../store/siteActions'
 import SegmentedControl from '../SegmentedControl'
 
 function WeatherToggle({ site }) {
-  const dispatch = useDispatch()
+  const saveChanges = useEditSite(site.id)
   const translate = useTranslation()
   return (
     <SegmentedControl
@@ -16,7 +15,7 @@ function WeatherToggle({ site }) {
         { value: true, label: translate('report.clearSky') },
       ]}
       value={site.clearSky}
-      onChange={(clearSky) => dispatch(editSite(site.id, { clearSky }))}
+      onChange={(clearSky) => saveChanges({ clearSky })}
     />
   )
 }

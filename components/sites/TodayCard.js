@@ -11,8 +11,8 @@ import { createCompactDayCurve } from '../../utils/drawing/dayCurve'
 import { formatOutlook } from '../../utils/format/lightText'
 import AppText from '../AppText'
 import DrawingView from '../DrawingView'
+import GradientCard from '../GradientCard'
 import Icon from '../Icon'
-import SkyCard from '../lightTimes/SkyCard'
 import PressableScale from '../PressableScale'
 import { colors } from '../theme'
 
@@ -35,7 +35,7 @@ function SiteOutlook({ site, onPress }) {
       pressedScale={0.98}
       onPress={onPress}
     >
-      <SkyCard style={CARD_STYLE}>
+      <GradientCard style={CARD_STYLE}>
         <View className="flex-row items-center gap-2 pb-0.5">
           <AppText variant="caption" numberOfLines={1} className="flex-1">
             {title}
@@ -56,7 +56,7 @@ function SiteOutlook({ site, onPress }) {
             translate,
           })}
         />
-      </SkyCard>
+      </GradientCard>
     </PressableScale>
   )
 }
@@ -70,14 +70,14 @@ function Invitation({ onPress }) {
       pressedScale={0.98}
       onPress={onPress}
     >
-      <SkyCard className="flex-row items-center gap-3.5">
+      <GradientCard className="flex-row items-center gap-3.5">
         <Icon name="sunny" tone="accent" size={28} />
         <View className="flex-1 gap-0.5">
           <AppText variant="heading">{translate('lightTimes.title')}</AppText>
           <AppText variant="caption">{translate('lightTimes.today.invitation')}</AppText>
         </View>
         <Icon name="chevron-forward" size={17} />
-      </SkyCard>
+      </GradientCard>
     </PressableScale>
   )
 }

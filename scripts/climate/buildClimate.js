@@ -2,7 +2,8 @@
 
 import path from 'node:path'
 import { createRange } from '../../utils/arrays'
-import { COLUMN_COUNT, MONTH_COUNT } from '../../utils/climate/gridFormat'
+import { MONTH_COUNT } from '../../utils/calendar'
+import { COLUMN_COUNT } from '../../utils/climate/gridFormat'
 import { computeClearSkyGhi, sampleDaylight } from './clearSky'
 import {
   CELL_COUNT,
@@ -10,7 +11,7 @@ import {
   createLayer,
   encodeClimateAsset,
   getAnnualMean,
-  getCellCentre,
+  getCellCenter,
   writeJsonAtomically,
 } from './climateAsset'
 import { readGeoTiffCellMeans, readHdf5CellMeans } from './sourceRasters'
@@ -56,7 +57,7 @@ function computeLayers({ annualGhi, linkeTurbidity, altitudeM }) {
   let monthlySamples
   for (let cellIndex = 0; cellIndex < CELL_COUNT; cellIndex++) {
     if (cellIndex % COLUMN_COUNT === 0) {
-      const { lat } = getCellCentre(cellIndex)
+      const { lat } = getCellCenter(cellIndex)
       monthlySamples = createRange(MONTH_COUNT).map((monthIndex) => sampleDaylight(lat, monthIndex))
     }
     const offset = cellIndex * MONTH_COUNT

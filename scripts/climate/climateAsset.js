@@ -2,8 +2,8 @@ import { createHash } from 'node:crypto'
 import fs from 'node:fs'
 import path from 'node:path'
 import { createRange, sumValues } from '../../utils/arrays'
-import { DAYS_PER_MONTH } from '../../utils/calendar'
-import { COLUMN_COUNT, LAYER_CODECS, MONTH_COUNT, ROW_COUNT } from '../../utils/climate/gridFormat'
+import { DAYS_PER_MONTH, DAYS_PER_YEAR, MONTH_COUNT } from '../../utils/calendar'
+import { COLUMN_COUNT, LAYER_CODECS, ROW_COUNT } from '../../utils/climate/gridFormat'
 
 export const CLIMATE_ASSET_PATH = path.resolve(__dirname, '../../assets/climate/grid.json')
 export const CELL_COUNT = ROW_COUNT * COLUMN_COUNT
@@ -19,7 +19,7 @@ export function getCellIndex({ lat, lon }) {
   return Math.floor(lat + 90) * COLUMN_COUNT + Math.floor(lon + 180)
 }
 
-export function getCellCentre(cellIndex) {
+export function getCellCenter(cellIndex) {
   return {
     lat: Math.floor(cellIndex / COLUMN_COUNT) - 89.5,
     lon: (cellIndex % COLUMN_COUNT) - 179.5,
@@ -28,14 +28,14 @@ export function getCellCentre(cellIndex) {
 
 export function getAnnualMean(monthlyValues) {
   const monthlyTotals = monthlyValues.map((value, monthIndex) => value * DAYS_PER_MONTH[monthIndex])
-  return sumValues(monthlyTotals) / sumValues(DAYS_PER_MONTH)
+  return sumValues(monthlyTotals) / DAYS_PER_YEAR
 }
 
 function validateLayer(layerName, values) {
   const { min, max } = LAYER_CODECS[layerName]
   const invalidIndex = values.findIndex((value) => !(value >= min && value <= max))
   if (invalidIndex === -1) return
-  const { lat, lon } = getCellCentre(Math.floor(invalidIndex / MONTH_COUNT))
+  const { lat, lon } = getCellCenter(Math.floor(invalidIndex / MONTH_COUNT))
   const value = values[invalidIndex]
   const problem = Number.isNaN(value) ? 'is missing' : `is ${value}, outside ${min} to ${max}`
   throw new Error(

@@ -19,31 +19,3 @@ export function createBackupError(code, message) {
 export function getBackupErrorCode(error) {
   return error.name === 'BackupError' ? error.code : 'failed'
 }
-
-/**
- * Returns `advance(byteCount)`, which reports progress from 0 to 1, yields to the event loop once
- * per CHUNK_BYTES, and rejects once `signal` is aborted.
- */
-export function createProgressTracker(totalBytes, { signal, onProgress }) {
-  let processedBytes = 0
-  let reportedBytes = 0
-  return async function advance(byteCount) {
-    processedBytes += byteCount
-    if (processedBytes - reportedBytes >= CHUNK_BYTES) {
-      reportedBytes = processedBytes
-      onProgress?.(Math.min(1, processedBytes / totalBytes))
-      await new Promise((resolve) => setTimeout(resolve, 0))
-    }
-    if (signal?.aborted) throw createBackupError('cancelled', 'The signal was aborted')
-  }
-}
-
-/** Calls `task(handle)` and closes the reader or writer afterwards, also after a failure. */
-export async function withFileHandle(handlePromise, task) {
-  const handle = await handlePromise
-  try {
-    return await task(handle)
-  } finally {
-    await handle.close()
-  }
-}

@@ -10,12 +10,12 @@ import { getPhotoPath, getSiteDocumentPath } from '../storage/paths'
 import {
   CHUNK_BYTES,
   createBackupError,
-  createProgressTracker,
   MANIFEST_NAME,
   MAX_BACKUP_BYTES,
   MAX_ENTRY_COUNT,
-  withFileHandle,
 } from './backupFormat'
+import { withFileHandle } from './fileHandle'
+import { createProgressTracker } from './progressTracker'
 import { createZipWriter } from './zipWriter'
 
 const OUTPUT_DIRECTORY = 'backup'
@@ -49,7 +49,7 @@ async function listSiteEntries(files, site) {
 
 async function listEntries(files, state, signal) {
   const sites = selectSites(state)
-  const advance = createProgressTracker(Infinity, { signal })
+  const advanceProgress = createProgressTracker(Infinity, { signal })
   const entries = [
     createDocumentEntry(MANIFEST_NAME, {
       lastSiteNumber: selectLastSiteNumber(state),
@@ -58,16 +58,16 @@ async function listEntries(files, state, signal) {
   ]
   for (const site of sites) {
     entries.push(...(await listSiteEntries(files, site)))
-    await advance((1 + site.photos.length) * LISTING_COST_BYTES)
+    await advanceProgress((1 + site.photos.length) * LISTING_COST_BYTES)
   }
   return entries
 }
 
-async function writeEntries(zipWriter, entries, files, advance) {
+async function writeEntries(zipWriter, entries, files, advanceProgress) {
   function addEntry(name, readChunk) {
     return zipWriter.addEntry(name, async () => {
       const chunk = await readChunk()
-      await advance(chunk.length)
+      await advanceProgress(chunk.length)
       return chunk
     })
   }
@@ -102,11 +102,11 @@ export function createBackup({ signal, onProgress } = {}) {
 
       const now = clock.getNow()
       const path = `${OUTPUT_DIRECTORY}/${getBackupFileName(now)}`
-      const advance = createProgressTracker(sizeBytes, { signal, onProgress })
+      const advanceProgress = createProgressTracker(sizeBytes, { signal, onProgress })
       await cacheFiles.remove(OUTPUT_DIRECTORY)
       try {
         await withFileHandle(cacheFiles.openWriter(path), (writer) =>
-          writeEntries(createZipWriter(writer, now), entries, files, advance),
+          writeEntries(createZipWriter(writer, now), entries, files, advanceProgress),
         )
       } catch (error) {
         await cacheFiles.remove(OUTPUT_DIRECTORY)

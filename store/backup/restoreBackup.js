@@ -4,12 +4,9 @@ import { selectSiteById, selectSites, sitesRestored } from '../sitesSlice'
 import { trackEvent } from '../statistics'
 import { isNewerFormat, readDocumentJson } from '../storage/documentFile'
 import { getSiteDocumentPath, STAGING_DIRECTORY } from '../storage/paths'
-import {
-  createBackupError,
-  createProgressTracker,
-  MAX_BACKUP_BYTES,
-  withFileHandle,
-} from './backupFormat'
+import { createBackupError, MAX_BACKUP_BYTES } from './backupFormat'
+import { withFileHandle } from './fileHandle'
+import { createProgressTracker } from './progressTracker'
 import { getStagedPath, stageBackup } from './stageBackup'
 
 function isNewerThanLocal(state, site) {
@@ -81,9 +78,9 @@ export function restoreBackup(file, { formatName, signal, onProgress }) {
         if (file.sizeBytes > MAX_BACKUP_BYTES) {
           throw createBackupError('tooLarge', `file.sizeBytes is ${file.sizeBytes}`)
         }
-        const advance = createProgressTracker(file.sizeBytes, { signal, onProgress })
+        const advanceProgress = createProgressTracker(file.sizeBytes, { signal, onProgress })
         const backup = await withFileHandle(cacheFiles.openReader(file.path), (reader) =>
-          stageBackup({ reader, files, shouldRestore, advance }),
+          stageBackup({ reader, files, shouldRestore, advanceProgress }),
         )
         return await dispatch(commitBackup(backup, formatName))
       } finally {

@@ -4,7 +4,8 @@ import { resolveTimeZone } from '../../utils/astronomy/localTime'
 import { isNewerFormat, parseDocument } from '../storage/documentFile'
 import { getPhotoPath, getSiteDocumentPath, STAGING_DIRECTORY } from '../storage/paths'
 import { backupManifestSchema, siteSchema } from '../storage/schemas'
-import { createBackupError, MANIFEST_NAME, withFileHandle } from './backupFormat'
+import { createBackupError, MANIFEST_NAME } from './backupFormat'
+import { withFileHandle } from './fileHandle'
 import { hasFirstEntry, readZipDirectory, streamZipEntry } from './zipReader'
 
 const MAX_DOCUMENT_BYTES = 4 * 1024 * 1024
@@ -13,7 +14,7 @@ export function getStagedPath(photoPath) {
   return `${STAGING_DIRECTORY}/${photoPath}`
 }
 
-async function openArchive(reader, advance) {
+async function openArchive(reader, advanceProgress) {
   if (!(await hasFirstEntry(reader, MANIFEST_NAME))) {
     throw createBackupError('notBackup', `The first entry is not ${MANIFEST_NAME}`)
   }
@@ -28,7 +29,7 @@ async function openArchive(reader, advance) {
     entries.delete(name)
     await streamZipEntry(reader, entry, async (chunk) => {
       await onChunk?.(chunk)
-      await advance(chunk.length)
+      await advanceProgress(chunk.length)
     })
   }
 
@@ -70,8 +71,8 @@ async function readSite(archive, siteId) {
  * Verifies the whole backup in `reader`, and copies the photos of each site for which
  * `shouldRestore(site)` resolves to true into STAGING_DIRECTORY. Changes nothing else.
  */
-export async function stageBackup({ reader, files, shouldRestore, advance }) {
-  const archive = await openArchive(reader, advance)
+export async function stageBackup({ reader, files, shouldRestore, advanceProgress }) {
+  const archive = await openArchive(reader, advanceProgress)
   const manifest = await archive.readDocumentEntry(MANIFEST_NAME, backupManifestSchema)
   const sites = []
 

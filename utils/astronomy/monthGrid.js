@@ -2,6 +2,7 @@
 
 import { clamp } from '../angles'
 import { createRange } from '../arrays'
+import { getDateParts } from '../calendar'
 import { addDays } from './localTime'
 
 const DAYS_PER_WEEK = 7
@@ -9,17 +10,6 @@ const WEEKS_PER_GRID = 6
 /** The years in which the ephemeris and the time zone rules are both meaningful. */
 const FIRST_YEAR = 1900
 const LAST_YEAR = 2100
-
-/** `weekdayIndex` is 0 for Sunday. */
-export function getDateParts(localDate) {
-  const date = new Date(`${localDate}T00:00:00Z`)
-  return {
-    year: date.getUTCFullYear(),
-    monthIndex: date.getUTCMonth(),
-    day: date.getUTCDate(),
-    weekdayIndex: date.getUTCDay(),
-  }
-}
 
 /** The first day of the month that is `monthCount` months after that of `localDate`. */
 export function getMonthStart(localDate, monthCount = 0) {

@@ -2,7 +2,7 @@
 // `{ date, azimuthDeg, elevationDeg }`, with geometric elevation.
 
 import { createRange } from '../arrays'
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../calendar'
+import { getDateParts, MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, NOON_MINUTES } from '../calendar'
 import { getSunTransmittance } from '../shade/obstruction'
 import { findCrossings, findMaximum, sampleCurve } from './crossings'
 import { findSolarNoons, sampleMoonLimbElevation, sampleSunElevation } from './lightEvents'
@@ -14,8 +14,8 @@ const POINT_INTERVAL_MS = 5 * MS_PER_MINUTE
 const LUNAR_DAY_MS = 24.84 * MS_PER_HOUR
 const EMPTY_PATH = { points: [], hourTicks: [], rise: null, peak: null, set: null }
 
-function createBounds(centre, beforeMs, afterMs) {
-  return { start: new Date(centre.getTime() - beforeMs), end: new Date(centre.getTime() + afterMs) }
+function createBounds(center, beforeMs, afterMs) {
+  return { start: new Date(center.getTime() - beforeMs), end: new Date(center.getTime() + afterMs) }
 }
 
 function createPoint(getPosition, location, date) {
@@ -64,7 +64,7 @@ export function getSunPath({ lat, lon, timeZone, localDate }) {
   const location = { lat, lon, timeZone }
   // A solar day can last 30 s more than 24 h; the margin ensures that the window holds a transit.
   const middayBounds = createBounds(
-    getInstant(localDate, 12 * 60, timeZone),
+    getInstant(localDate, NOON_MINUTES, timeZone),
     MS_PER_DAY / 2,
     MS_PER_DAY / 2 + MS_PER_MINUTE,
   )
@@ -104,7 +104,7 @@ export function getMoonPath(date, { lat, lon, timeZone }) {
 
 /** The 21st is within two days of each solstice, where the declination differs by under 0.02°. */
 export function getSolsticeDates(localDate) {
-  const year = localDate.slice(0, 4)
+  const { year } = getDateParts(localDate)
   return { june: `${year}-06-21`, december: `${year}-12-21` }
 }
 

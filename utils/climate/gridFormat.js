@@ -5,7 +5,6 @@ import { toByteArray } from 'base64-js'
 // so a lookup decodes a single cell.
 export const ROW_COUNT = 180
 export const COLUMN_COUNT = 360
-export const MONTH_COUNT = 12
 const CHARACTERS_PER_CELL = 16
 const MAX_CODE = 255
 

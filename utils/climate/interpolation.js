@@ -1,6 +1,7 @@
 import { clamp, normalizeAzimuth } from '../angles'
 import { createRange } from '../arrays'
-import { COLUMN_COUNT, decodeCell, MONTH_COUNT, ROW_COUNT } from './gridFormat'
+import { MONTH_COUNT } from '../calendar'
+import { COLUMN_COUNT, decodeCell, ROW_COUNT } from './gridFormat'
 
 /** Bilinear weights of the four nearest cell centres. Columns wrap at ±180°; rows stop at ±89.5°. */
 function getWeightedCells({ lat, lon }) {

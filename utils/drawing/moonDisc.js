@@ -4,20 +4,20 @@ import { createGradientStops } from './shapes'
  * The lit region lies between a half circle and the terminator, a half ellipse whose minor
  * semi-axis is `radius · |2 · illuminatedFraction - 1|`.
  */
-function createLitPathData({ illuminatedFraction, litSide }, centre, radius) {
+function createLitPathData({ illuminatedFraction, litSide }, center, radius) {
   const terminatorRadius = (radius * Math.abs(2 * illuminatedFraction - 1)).toFixed(2)
   const limbSweep = litSide === 'right' ? 1 : 0
   const terminatorSweep = illuminatedFraction > 0.5 ? limbSweep : 1 - limbSweep
   return (
-    `M${centre} ${centre - radius}` +
-    `A${radius} ${radius} 0 0 ${limbSweep} ${centre} ${centre + radius}` +
-    `A${terminatorRadius} ${radius} 0 0 ${terminatorSweep} ${centre} ${centre - radius}Z`
+    `M${center} ${center - radius}` +
+    `A${radius} ${radius} 0 0 ${limbSweep} ${center} ${center + radius}` +
+    `A${terminatorRadius} ${radius} 0 0 ${terminatorSweep} ${center} ${center - radius}Z`
   )
 }
 
 export function createMoonDisc({ phase, size, palette }) {
-  const centre = size / 2
-  const radius = centre - 0.5
+  const center = size / 2
+  const radius = center - 0.5
   return {
     width: size,
     height: size,
@@ -38,13 +38,13 @@ export function createMoonDisc({ phase, size, palette }) {
     shapes: [
       {
         type: 'circle',
-        cx: centre,
-        cy: centre,
+        cx: center,
+        cy: center,
         r: radius,
         fill: palette.control,
         stroke: palette.raised,
       },
-      { type: 'path', d: createLitPathData(phase, centre, radius), fill: 'url(#surface)' },
+      { type: 'path', d: createLitPathData(phase, center, radius), fill: 'url(#surface)' },
     ],
   }
 }

@@ -1,7 +1,7 @@
 // The month-by-hour grid: one row per month, across the hours of the site's clock.
 
 import { createRange } from '../arrays'
-import { MONTH_COUNT } from '../yield/meanYear'
+import { getDateParts, MONTH_COUNT } from '../calendar'
 import { computeSunTimetable } from '../yield/sunTimetable'
 
 export const HOUR_LABEL_HEIGHT = 20
@@ -32,7 +32,7 @@ export function createSunHoursGrid({
   formatter,
   selectedMonthIndex = null,
 }) {
-  const months = computeSunTimetable(site, Number(localDate.slice(0, 4)))
+  const months = computeSunTimetable(site, getDateParts(localDate).year)
   const { firstHour, lastHour } = getHourRange(months)
   const hourWidth = (width - MONTH_LABEL_WIDTH - TOTAL_LABEL_WIDTH) / (lastHour - firstHour)
   const rowHeight = (height - HOUR_LABEL_HEIGHT) / MONTH_COUNT

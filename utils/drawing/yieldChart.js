@@ -2,7 +2,7 @@
 // without shade. The scale follows `peakMonthlyKWh`, which no panel angle changes.
 
 import { createRange } from '../arrays'
-import { MONTH_COUNT } from '../yield/meanYear'
+import { MONTH_COUNT } from '../calendar'
 
 const FONT_SIZE = 11
 const DIGIT_WIDTH = 0.6 * FONT_SIZE

@@ -1,4 +1,4 @@
-// A document is a tree of plain nodes, which documentHtml.js prints and DocumentView draws, so the
+// A document is a tree of plain nodes, which documentHtml.js prints and DocumentNode draws, so the
 // PDF, the image and the preview cannot differ. Styles are the subset of flexbox that CSS and React
 // Native share, in CSS pixels.
 //

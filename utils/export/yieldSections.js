@@ -2,7 +2,7 @@
 
 import { printColors } from '../../components/theme'
 import { sumValues } from '../arrays'
-import { DAYS_PER_MONTH } from '../calendar'
+import { DAYS_PER_YEAR } from '../calendar'
 import { getClimateProvenance } from '../climate/climateGrid'
 import { createLegendSwatch } from '../drawing/skyLegend'
 import { createChartLayout, createYieldChart } from '../drawing/yieldChart'
@@ -69,7 +69,7 @@ function listMonthlyRows({ report, formatter }) {
   const lostKWh = report.monthlyKWh.map((monthKWh, monthIndex) =>
     Math.max(0, report.monthlyUnshadedKWh[monthIndex] - monthKWh),
   )
-  const meanSunHours = sumValues(report.sunHoursPerMonth) / sumValues(DAYS_PER_MONTH)
+  const meanSunHours = sumValues(report.sunHoursPerMonth) / DAYS_PER_YEAR
   return Object.entries({
     yield: [
       ...report.monthlyKWh.map((value) => formatNumber(value)),
@@ -145,7 +145,6 @@ export function createRoofSection({ site, report, translate, formatter }) {
     facing: formatter.formatBearing(report.optimum.azimuthDeg),
     gap: formatter.formatPercent(report.optimumGapPct),
   }
-  const isAtOptimum = Math.round(report.optimumGapPct) === 0
   return createSection(translate('export.document.roofTitle'), [
     createColumn({}, [
       createTableRow('caption', ['', ...headers], { paddingBottom: 3, alignItems: 'flex-end' }),
@@ -154,7 +153,7 @@ export function createRoofSection({ site, report, translate, formatter }) {
     ]),
     createText(
       'body',
-      translate(`export.document.${isAtOptimum ? 'atOptimum' : 'belowOptimum'}`, optimum),
+      translate(`export.document.${report.isAtOptimum ? 'atOptimum' : 'belowOptimum'}`, optimum),
       { fontSize: 10.5 },
     ),
     createColumn(

@@ -67,8 +67,7 @@ export function createNumberFormat({ translate, locale, currency }) {
     formatMoney: (value) => addCurrency(formatNumber(value)),
     formatMoneyEstimate: (value) => addCurrency(formatEstimate(value)),
     formatPrice: (value) => addCurrency(formatNumber(value, 2, 4)),
-    formatPercent: (valuePct, fractionDigits = 0) =>
-      translate('general.percent', { value: formatNumber(valuePct, fractionDigits) }),
+    formatPercent: (valuePct) => translate('general.percent', { value: formatNumber(valuePct) }),
     formatKWp: (kWp) => `${formatNumber(kWp, 0, 3)}\u00a0kWp`,
     formatMeters: (lengthM) => `${formatNumber(lengthM)}\u00a0m`,
     formatHours: (hours, fractionDigits = 1) =>

@@ -1,5 +1,5 @@
 import { getLocalMinutes, getUtcOffsetMinutes } from '../astronomy/localTime'
-import { MINUTES_PER_DAY } from '../calendar'
+import { getDateParts, MINUTES_PER_DAY } from '../calendar'
 
 function padTwoDigits(value) {
   return String(value).padStart(2, '0')
@@ -44,13 +44,13 @@ export function createTimeFormat({ translate, locale }) {
 
   /** `style` is a key of calendar.datePatterns. */
   function formatDate(localDate, style = 'full') {
-    const date = new Date(`${localDate}T00:00:00Z`)
+    const { year, monthIndex, day, weekdayIndex } = getDateParts(localDate)
     return translate(`calendar.datePatterns.${style}`, {
-      weekday: weekdayNames[date.getUTCDay()],
-      day: date.getUTCDate(),
-      month: monthNames.long[date.getUTCMonth()],
-      shortMonth: monthNames.short[date.getUTCMonth()],
-      year: date.getUTCFullYear(),
+      weekday: weekdayNames[weekdayIndex],
+      day,
+      month: monthNames.long[monthIndex],
+      shortMonth: monthNames.short[monthIndex],
+      year,
     })
   }
 
@@ -80,7 +80,6 @@ export function createTimeFormat({ translate, locale }) {
     formatMonth: (monthIndex, style = 'long') => monthNames[style][monthIndex],
     formatWeekday: (weekdayIndex) => weekdayNames[weekdayIndex],
     formatDuration,
-    formatUtcOffset,
     formatTimeZone,
   }
 }

@@ -6,7 +6,6 @@ import { createRange, sumValues } from '../arrays'
 import { DAYS_PER_MONTH, MINUTES_PER_DAY } from '../calendar'
 import { memoizeRecent } from '../memoizeRecent'
 
-export const MONTH_COUNT = DAYS_PER_MONTH.length
 export const STEP_MINUTES = 10
 export const STEPS_PER_DAY = MINUTES_PER_DAY / STEP_MINUTES
 export const STEP_RAD = (2 * Math.PI) / STEPS_PER_DAY

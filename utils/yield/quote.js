@@ -24,7 +24,6 @@ export function checkQuote(site) {
     likelyRangeKWh,
     isUpperBound,
     verdict: quotedYearlyKWh ? getVerdict(quotedYearlyKWh, likelyRangeKWh) : null,
-    differencePct: quotedYearlyKWh && yearlyKWh ? 100 * (quotedYearlyKWh / yearlyKWh - 1) : null,
     costPerKWp: quotedPrice ? quotedPrice / getTotalKWp(site.roofFaces) : null,
     paybackYears: getPaybackYears(yearlyKWh),
     quotedPaybackYears: getPaybackYears(quotedYearlyKWh),

@@ -19,7 +19,7 @@ const MERIDIAN_ORIENTATIONS = createRange(10).flatMap((index) => [
   { tiltDeg: 10 * index, azimuthDeg: 180 },
 ])
 
-function describeCoverage(horizon, lat) {
+function computeCoverage(horizon, lat) {
   const coveragePct = getCoveragePct(horizon)
   const unscannedSunPathPct = getUnscannedSunPathPct(horizon, lat)
   return {
@@ -73,7 +73,7 @@ function createSiteModel(lat, lon, obstruction) {
     getOptimum,
     getPeakMonthlyYield,
     getSunHours: memoizeRecent(() => computeSunHours(lat, obstruction)),
-    getCoverage: memoizeRecent(() => describeCoverage(obstruction.horizon, lat)),
+    getCoverage: memoizeRecent(() => computeCoverage(obstruction.horizon, lat)),
   }
 }
 

@@ -1,5 +1,5 @@
 import { sumValues } from '../arrays'
-import { DAYS_PER_MONTH } from '../calendar'
+import { DAYS_PER_MONTH, DAYS_PER_YEAR } from '../calendar'
 import { getSiteModel } from './siteModel'
 import { computeTypicalYearlyKWh } from './siteReport'
 import { getValuePerKWh, roundEstimate } from './value'
@@ -21,13 +21,10 @@ export function compareObstruction(site, obstruction) {
     gainedSunHoursPerDay.map((hours, monthIndex) => hours * DAYS_PER_MONTH[monthIndex]),
   )
   return {
-    yearlyKWh: roundEstimate(changedKWh),
     gainedKWh,
-    gainedPct: currentKWh > 0 ? 100 * (changedKWh / currentKWh - 1) : null,
     gainedValue: roundEstimate(gainedKWh * getValuePerKWh(site)),
-    sunHoursPerDay,
     gainedSunHoursPerDay,
     gainedSunHoursPerYear,
-    meanGainedSunHoursPerDay: gainedSunHoursPerYear / sumValues(DAYS_PER_MONTH),
+    meanGainedSunHoursPerDay: gainedSunHoursPerYear / DAYS_PER_YEAR,
   }
 }

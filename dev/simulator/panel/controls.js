@@ -19,7 +19,7 @@ export const CONTROL_GROUPS = {
       ),
     },
     { name: 'location', label: 'Location', options: { ...LOCATIONS, 'No GPS fix': null } },
-    { name: 'now', label: 'Date', type: 'date', shouldRestart: true },
+    { name: 'now', label: 'Date', shouldRestart: true },
   ],
   Sensors: [
     { name: 'compassBiasDeg', label: 'Compass bias', range: { min: -40, max: 40, step: 1 } },

@@ -1,9 +1,9 @@
 import fs from 'node:fs'
 import path from 'node:path'
-import { MONTH_COUNT } from '../../../utils/climate/gridFormat'
+import { MONTH_COUNT } from '../../../utils/calendar'
 import { createLayer, getCellIndex, writeJsonAtomically } from '../climateAsset'
 import { parseRegionResponse, POWER_PARAMETERS } from './powerResponse'
-import { listCellCentres, listRegions } from './regions'
+import { listCellCenters, listRegions } from './regions'
 
 /** Only validated regions are cached, so the next run requests a rejected region again. */
 async function downloadRegion(client, { parameter, region, cachePath }) {
@@ -27,8 +27,8 @@ function assembleLayer(requests) {
     const result = JSON.parse(fs.readFileSync(cachePath, 'utf8'))
     periods.add(result.period)
     result.sources.forEach((source) => sources.add(source))
-    listCellCentres(region).forEach((centre, index) =>
-      values.set(result.cells[index], getCellIndex(centre) * MONTH_COUNT),
+    listCellCenters(region).forEach((center, index) =>
+      values.set(result.cells[index], getCellIndex(center) * MONTH_COUNT),
     )
   }
   if (periods.size > 1) {

@@ -2,7 +2,7 @@ import * as v from 'valibot'
 import { sumValues } from '../../../utils/arrays'
 import { LAYER_CODECS } from '../../../utils/climate/gridFormat'
 import { isPolarNight } from '../clearSky'
-import { listCellCentres } from './regions'
+import { listCellCenters } from './regions'
 
 export const MONTH_KEYS = 'JAN FEB MAR APR MAY JUN JUL AUG SEP OCT NOV DEC'.split(' ')
 const IRRADIATION_UNIT_FACTORS = { 'kW-hr/m^2/day': 1, 'MJ/m^2/day': 1 / 3.6 }
@@ -72,7 +72,7 @@ function averageCellPoints(points, { lat, lon }) {
 
 /**
  * Validates a regional response and returns { period, sources, cells }. `cells` holds 12 values in
- * the asset's unit for each entry of `listCellCentres(region)`.
+ * the asset's unit for each entry of `listCellCenters(region)`.
  */
 export function parseRegionResponse(body, parameter, region) {
   const { success, output, issues } = v.safeParse(createResponseSchema(parameter.name), body, {
@@ -93,6 +93,6 @@ export function parseRegionResponse(body, parameter, region) {
   return {
     period: getPeriod(header),
     sources: header.sources,
-    cells: listCellCentres(region).map((centre) => averageCellPoints(points, centre)),
+    cells: listCellCenters(region).map((center) => averageCellPoints(points, center)),
   }
 }

@@ -14,7 +14,7 @@ export function listRegions() {
   )
 }
 
-export function listCellCentres({ south, west }) {
+export function listCellCenters({ south, west }) {
   return createRange(REGION_SIZE_DEG ** 2).map((index) => ({
     lat: south + Math.floor(index / REGION_SIZE_DEG) + 0.5,
     lon: west + (index % REGION_SIZE_DEG) + 0.5,

@@ -3,7 +3,7 @@ import Card from '../Card'
 import SkyDiagram from '../SkyDiagram'
 import SkyLegend from '../SkyLegend'
 
-export default function SkyCard({ site, maxSize = Infinity }) {
+export default function SkyDiagramCard({ site, maxSize = Infinity }) {
   const size = Math.min(useCardWidth(), maxSize)
   return (
     <Card className="items-center gap-3">
