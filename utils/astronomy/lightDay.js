@@ -1,4 +1,4 @@
-// Everything that the Light Times screen shows for one local day.
+// Everything that the Light times screen shows for one local day.
 
 import { getDateParts, NOON_MINUTES } from '../calendar'
 import { createEmptyObstruction, hasMappedShade, isLeaflessMonth } from '../shade/obstruction'
