@@ -47,7 +47,7 @@ export default function TimeControls({ location, time, bodies: [sun, moon] }) {
               {translate(`lightTimes.moonPhases.${moon.phase.name}`)}
             </AppText>
             <AppText variant="caption" maxFontSizeMultiplier={1.3}>
-              {translate('scan.moonLit', {
+              {translate('lightTimes.moon.lit', {
                 percent: formatter.formatPercent(100 * moon.phase.illuminatedFraction),
               })}
             </AppText>

@@ -357,7 +357,6 @@ export default {
     dismiss: 'Ausblenden',
     overlaySummary:
       'Kamerabild mit der Sonnenbahn für den gewählten Tag, für Juni und für Dezember.',
-    moonLit: '%{percent} beleuchtet',
     readout: {
       sun: 'Sonne: Höhe %{elevation}, Azimut %{azimuth}',
       moon: 'Mond: Höhe %{elevation}, Azimut %{azimuth}',

@@ -349,7 +349,6 @@ export default {
     dismiss: 'Dismiss',
     overlaySummary:
       'Camera view with the sun’s path for the chosen day, for June and for December.',
-    moonLit: '%{percent} lit',
     readout: {
       sun: 'Sun: elevation %{elevation}, azimuth %{azimuth}',
       moon: 'Moon: elevation %{elevation}, azimuth %{azimuth}',

@@ -355,7 +355,6 @@ export default {
     dismiss: 'Cerrar aviso',
     overlaySummary:
       'Vista de la cámara con la trayectoria del sol del día elegido, de junio y de diciembre.',
-    moonLit: '%{percent} iluminada',
     readout: {
       sun: 'Sol: elevación %{elevation}, azimut %{azimuth}',
       moon: 'Luna: elevación %{elevation}, azimut %{azimuth}',

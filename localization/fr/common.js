@@ -356,7 +356,6 @@ export default {
     dismiss: 'Ignorer',
     overlaySummary:
       'Vue caméra avec la course du soleil pour le jour choisi, pour juin et pour décembre.',
-    moonLit: 'Éclairée à %{percent}',
     readout: {
       sun: 'Soleil\u00a0: hauteur %{elevation}, azimut %{azimuth}',
       moon: 'Lune\u00a0: hauteur %{elevation}, azimut %{azimuth}',

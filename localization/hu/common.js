@@ -351,7 +351,6 @@ export default {
     close: 'Felmérés bezárása',
     dismiss: 'Elrejtés',
     overlaySummary: 'Kamerakép a választott nap, valamint június és december nappályájával.',
-    moonLit: 'Fázis: %{percent}',
     readout: {
       sun: 'Nap: magasság %{elevation}, azimut %{azimuth}',
       moon: 'Hold: magasság %{elevation}, azimut %{azimuth}',

@@ -350,7 +350,6 @@ export default {
     dismiss: 'Chiudi avviso',
     overlaySummary:
       'Vista della fotocamera con il percorso del sole nel giorno scelto, a giugno e a dicembre.',
-    moonLit: '%{percent} illuminata',
     readout: {
       sun: 'Sole: elevazione %{elevation}, azimut %{azimuth}',
       moon: 'Luna: elevazione %{elevation}, azimut %{azimuth}',

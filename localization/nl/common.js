@@ -348,7 +348,6 @@ export default {
     close: 'Scan sluiten',
     dismiss: 'Verbergen',
     overlaySummary: 'Camerabeeld met de zonnebaan voor de gekozen dag, voor juni en voor december.',
-    moonLit: '%{percent} verlicht',
     readout: {
       sun: 'Zon: hoogte %{elevation}, azimut %{azimuth}',
       moon: 'Maan: hoogte %{elevation}, azimut %{azimuth}',

@@ -374,7 +374,6 @@ export default {
     close: 'Zamknij skan',
     dismiss: 'Ukryj',
     overlaySummary: 'Obraz z aparatu z drogą słońca w wybranym dniu, w czerwcu i w grudniu.',
-    moonLit: '%{percent} tarczy',
     readout: {
       sun: 'Słońce: wysokość %{elevation}, azymut %{azimuth}',
       moon: 'Księżyc: wysokość %{elevation}, azymut %{azimuth}',

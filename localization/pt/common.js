@@ -354,7 +354,6 @@ export default {
     dismiss: 'Fechar aviso',
     overlaySummary:
       'Imagem da câmara com a trajetória do sol no dia escolhido, em junho e em dezembro.',
-    moonLit: '%{percent} iluminada',
     readout: {
       sun: 'Sol: elevação %{elevation}, azimute %{azimuth}',
       moon: 'Lua: elevação %{elevation}, azimute %{azimuth}',

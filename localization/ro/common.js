@@ -371,7 +371,6 @@ export default {
     dismiss: 'Ascunde',
     overlaySummary:
       'Imaginea camerei cu traiectoria soarelui în ziua aleasă, în iunie și în decembrie.',
-    moonLit: 'Iluminată %{percent}',
     readout: {
       sun: 'Soare: elevație %{elevation}, azimut %{azimuth}',
       moon: 'Lună: elevație %{elevation}, azimut %{azimuth}',

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native'
-import { finishScan, openScan, press, readYearlyKWh, traceSkyline } from '../support/scan'
+import { finishScan, openScan, pressKeys, traceSkyline } from '../support/scan'
+import { readYearlyKWh } from '../support/siteReport'
 
 jest.useFakeTimers()
 
@@ -13,7 +14,7 @@ test('a completed scan appears as "Site 1" with a yearly kWh value', async () =>
   expect(yearlyKWh).toBeGreaterThan(4000)
   expect(yearlyKWh).toBeLessThan(6500)
 
-  await press('general.back')
+  await pressKeys('general.back')
   expect(await screen.findByText('Site 1')).toBeOnTheScreen()
   expect(await screen.findByText(new RegExp(yearlyKWh.toLocaleString('en')))).toBeOnTheScreen()
 })

@@ -6,11 +6,11 @@ import {
   finishScan,
   getDrawnLines,
   pointCamera,
-  press,
-  readYearlyKWh,
+  pressKeys,
   SCREEN_CENTER,
   traceSkyline,
 } from '../support/scan'
+import { readYearlyKWh } from '../support/siteReport'
 
 jest.useFakeTimers()
 
@@ -22,7 +22,7 @@ test("a 60° skyline from 90° to 180° turns today's arc red there and lowers t
   await screen.findByTestId('yearly-kwh')
   const unshadedKWh = readYearlyKWh()
 
-  await press('report.tabs.sky', 'report.rescan')
+  await pressKeys('report.tabs.sky', 'report.rescan')
   await pointCamera(services, 180, 45, site)
   expect(getDrawnLines('todayArc-blocked')).toEqual([])
   await traceSkyline(services, [90, 180], 60, site)
@@ -39,6 +39,6 @@ test("a 60° skyline from 90° to 180° turns today's arc red there and lowers t
   )
 
   await finishScan(services)
-  await press('report.tabs.yield')
+  await pressKeys('report.tabs.yield')
   expect(readYearlyKWh()).toBeLessThan(0.8 * unshadedKWh)
 })

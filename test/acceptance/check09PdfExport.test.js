@@ -1,4 +1,5 @@
-import { pressControl, renderExport, waitForSharedFile } from '../support/exportScreens'
+import { pressControl } from '../support/controls'
+import { renderExport, waitForSharedFile } from '../support/exportScreens'
 
 // test/browser/check09PdfExport.test.js prints this HTML to a real PDF and inspects its pages.
 test('Acceptance check 9: page 2 of the PDF contains the sky diagram and both photos', async () => {

@@ -1,6 +1,7 @@
 import { createAnalyticsService } from '../../services/analytics'
 import { createPhoneServices } from '../support/renderApp'
-import { finishScan, openScan, readYearlyKWh, traceSkyline } from '../support/scan'
+import { finishScan, openScan, traceSkyline } from '../support/scan'
+import { readYearlyKWh } from '../support/siteReport'
 
 jest.useFakeTimers()
 

@@ -18,7 +18,7 @@ export function createFakeBilling({ price = '$14.99', outcome = 'purchased' } = 
     purchasedAt: '2027-01-10T12:00:00.000Z',
   }
 
-  async function respond(result, failingOutcomes) {
+  async function resolveOutcome(result, failingOutcomes) {
     if (currentOutcome === 'unanswered') return new Promise(() => {})
     if (failingOutcomes.includes(currentOutcome)) {
       throw new Error(`Fake billing outcome is "${currentOutcome}"`)
@@ -27,14 +27,14 @@ export function createFakeBilling({ price = '$14.99', outcome = 'purchased' } = 
   }
 
   return {
-    getProduct: () => respond({ price }, ['unavailable']),
+    getProduct: () => resolveOutcome({ price }, ['unavailable']),
     buy: () =>
-      respond(currentOutcome === 'purchased' ? purchase : { status: currentOutcome }, [
+      resolveOutcome(currentOutcome === 'purchased' ? purchase : { status: currentOutcome }, [
         'unavailable',
         'failed',
       ]),
     restore: (code) =>
-      respond(code.trim() === FAKE_RECEIPT_CODE ? purchase : { status: 'invalid' }, [
+      resolveOutcome(code.trim() === FAKE_RECEIPT_CODE ? purchase : { status: 'invalid' }, [
         'unavailable',
         'failed',
       ]),

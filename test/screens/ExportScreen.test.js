@@ -1,9 +1,9 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native'
+import { pressControl } from '../support/controls'
 import {
   completeCapture,
   emitImageEvent,
   layOutCaptureView,
-  pressControl,
   renderExport,
   waitForSharedFile,
 } from '../support/exportScreens'

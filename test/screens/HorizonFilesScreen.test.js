@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native'
 import { parseHorizonFile } from '../../utils/shade/horizonFile'
 import { createEmptyObstruction } from '../../utils/shade/obstruction'
 import { createJaggedObstruction } from '../fixtures/sites'
-import { pressControl, renderHorizonFiles, waitForSharedFile } from '../support/exportScreens'
+import { pressControl } from '../support/controls'
+import { renderHorizonFiles, waitForSharedFile } from '../support/exportScreens'
 
 const WALL_FILE = { name: 'wall.hor', text: '-180 0\r\n-90 30\r\n0 10\r\n90 20\r\n' }
 

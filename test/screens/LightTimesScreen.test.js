@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { AZIMUTH_COUNT, createEmptyObstruction } from '../../utils/shade/obstruction'
 import { createSiteFixture } from '../fixtures/sites'
+import { pressControl } from '../support/controls'
 import { createPhoneServices, renderApp } from '../support/renderApp'
 
 const MUNICH = {
@@ -11,15 +12,10 @@ const MUNICH = {
 }
 const TROMSO = { lat: 69.65, lon: 18.96, timeZone: 'Europe/Oslo' }
 
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name })
-  await act(async () => fireEvent.press(button))
-}
-
 async function openForSite(siteChanges, now) {
   const sites = [createSiteFixture({ ...MUNICH, ...siteChanges })]
   await renderApp({ services: createPhoneServices({ now }), sites })
-  await pressButton(/^Today at Garage roof/)
+  await pressControl(/^Today at Garage roof/)
   await screen.findByText('Solar noon')
 }
 
@@ -27,7 +23,7 @@ async function openWithoutSite(configureLocation = () => {}) {
   const services = createPhoneServices()
   configureLocation(services.location)
   await renderApp({ services })
-  await pressButton('Light times')
+  await pressControl('Light times')
   return services
 }
 
@@ -70,22 +66,22 @@ describe('for a site', () => {
 
   test('the week strip changes the day', async () => {
     await openForSite()
-    await pressButton('Tue 23 Feb 2027')
+    await pressControl('Tue 23 Feb 2027')
     expect(screen.getByText('Daylight · 23 Feb 2027')).toBeOnTheScreen()
   })
 
   test('the date picker steps by month and by year', async () => {
     await openForSite()
     for (const name of ['Choose a date', 'Next year', 'Next month', 'Fri 31 Mar 2028'])
-      await pressButton(name)
+      await pressControl(name)
     expect(screen.getByText('Daylight · 31 Mar 2028')).toBeOnTheScreen()
   })
 
   test('other coordinates replace the site in the header', async () => {
     await openForSite()
-    await pressButton(/^Change location/)
+    await pressControl(/^Change location/)
     typeCoordinates('35.01, 135.77')
-    await pressButton('Use this location')
+    await pressControl('Use this location')
     expect(
       screen.getByLabelText(/^Change location, 35.010°.*Tokyo time \(UTC\+9\)$/),
     ).toBeOnTheScreen()
@@ -110,44 +106,44 @@ describe('without a site', () => {
       })
     })
     expect(await screen.findByText(/3 hours ago$/)).toBeOnTheScreen()
-    await pressButton('Use last known location')
+    await pressControl('Use last known location')
     expect(screen.getByLabelText(/^Change location, 52.500°.*Berlin time/)).toBeOnTheScreen()
   })
 
   test('Silent 0, 0: with location denied, an empty form shows an error and no times', async () => {
     await openWithoutSite(denyLocation)
-    await pressButton('Enter coordinates')
-    await pressButton('Use this location')
+    await pressControl('Enter coordinates')
+    await pressControl('Use this location')
     expect(screen.getByText(/^Enter a latitude up to 90/)).toBeOnTheScreen()
     expect(screen.queryByText('Solar noon')).toBeNull()
   })
 
   test('No minus key: the South switch gives Sydney', async () => {
     await openWithoutSite(denyLocation)
-    await pressButton('Enter coordinates')
+    await pressControl('Enter coordinates')
     typeCoordinates('33.87, 151.21')
     fireEvent.press(screen.getByRole('tab', { name: 'South' }))
-    await pressButton('Use this location')
+    await pressControl('Use this location')
     expect(screen.getByLabelText(/^Change location, 33.870°\sS.*Sydney time/)).toBeOnTheScreen()
   })
 
   test('the time zone can be changed by search', async () => {
     await openWithoutSite(denyLocation)
-    await pressButton('Enter coordinates')
+    await pressControl('Enter coordinates')
     typeCoordinates('38.88, -6.97')
-    await pressButton('Time zone')
+    await pressControl('Time zone')
     fireEvent.changeText(screen.getByLabelText('Search for a city'), 'lisb')
-    await pressButton(/^Lisbon time/)
-    await pressButton('Use this location')
+    await pressControl(/^Lisbon time/)
+    await pressControl('Use this location')
     expect(screen.getByLabelText(/^Change location, 38.880°.*Lisbon time/)).toBeOnTheScreen()
   })
 
   test('typed text is kept when the sheet closes', async () => {
     await openWithoutSite(denyLocation)
-    await pressButton('Enter coordinates')
+    await pressControl('Enter coordinates')
     typeCoordinates('48.1')
-    await pressButton('Close')
-    await pressButton('Enter coordinates')
+    await pressControl('Close')
+    await pressControl('Enter coordinates')
     expect(screen.getByDisplayValue('48.1')).toBeOnTheScreen()
   })
 
@@ -156,7 +152,7 @@ describe('without a site', () => {
     await openWithoutSite((location) =>
       location.setFix(new Promise((resolve) => (resolveFix = resolve))),
     )
-    await pressButton('Enter coordinates')
+    await pressControl('Enter coordinates')
     typeCoordinates('35.01')
     await act(async () => resolveFix({ lat: 48, lon: 11 }))
     expect(screen.getByDisplayValue('35.01')).toBeOnTheScreen()
@@ -164,7 +160,7 @@ describe('without a site', () => {
 
   test('a permission granted in the system settings applies on return', async () => {
     const services = await openWithoutSite(denyLocation)
-    await pressButton('Open phone settings')
+    await pressControl('Open phone settings')
     services.location.setPermission('granted')
     await act(async () => services.appState.setActive(true))
     expect(await screen.findByText('Solar noon')).toBeOnTheScreen()

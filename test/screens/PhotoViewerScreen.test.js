@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+import { pressControl } from '../support/controls'
 import {
   emitImageEvent,
   layOutCaptureView,
-  pressControl,
   renderPhotoViewer,
   waitForSharedFile,
 } from '../support/exportScreens'

@@ -5,16 +5,13 @@ import { describeClimateSource } from '../../utils/format/climateSource'
 import { createEmptyObstruction } from '../../utils/shade/obstruction'
 import { computeSiteReport } from '../../utils/yield/siteReport'
 import { createWallObstruction } from '../fixtures/obstructions'
+import { pressControl } from '../support/controls'
 import { restartApp } from '../support/renderApp'
 import { dragSlider, openSite, readYearlyKWh, renderReport } from '../support/siteReport'
 
 const translate = createTranslate('en')
 const EAST_FACE = { tiltDeg: 35, azimuthDeg: 90, kWp: 4 }
 const WEST_FACE = { tiltDeg: 20, azimuthDeg: 270, kWp: 3 }
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }))
-}
 
 test('shows the yearly energy with its likely range', async () => {
   const { site } = await renderReport()
@@ -34,9 +31,9 @@ test('a released slider is saved', async () => {
 
 test('step buttons stop at the end of tilt and wrap around for facing', async () => {
   await renderReport({ roofFaces: [{ tiltDeg: 89, azimuthDeg: 0, kWp: 5 }] })
-  pressButton('Tilt: one degree more')
-  pressButton('Tilt: one degree more')
-  pressButton('Facing: one degree less')
+  await pressControl('Tilt: one degree more')
+  await pressControl('Tilt: one degree more')
+  await pressControl('Facing: one degree less')
   expect(screen.getByText('90°')).toBeOnTheScreen()
   expect(screen.getByText(/^359°\sN$/)).toBeOnTheScreen()
 })
@@ -46,11 +43,11 @@ test('Apply sets the optimum, and Undo restores the angles', async () => {
   const initialKWh = readYearlyKWh()
   expect(screen.getByText(/% below the best angle$/)).toBeOnTheScreen()
 
-  pressButton('Apply')
+  await pressControl('Apply')
   expect(screen.getByText('At the best angle')).toBeOnTheScreen()
   expect(readYearlyKWh()).toBeGreaterThan(initialKWh)
 
-  pressButton('Undo')
+  await pressControl('Undo')
   expect(readYearlyKWh()).toBe(initialKWh)
 })
 
@@ -100,14 +97,14 @@ test('the chart and the method sheet follow the climate provenance', async () =>
   await renderReport()
   const hasEstimateNote = screen.queryByText(translate('climate.estimatedMonths')) !== null
   expect(hasEstimateNote).toBe(getClimateProvenance().kind === 'modelled')
-  pressButton('How this is calculated')
+  await pressControl('How this is calculated')
   expect(screen.getByText(describeClimateSource(translate))).toBeOnTheScreen()
 })
 
 test('a failed save is shown, and the edit stays on screen', async () => {
   const { services } = await renderReport()
   services.files.setDiskFull(true)
-  pressButton('Tilt: one degree more')
+  await pressControl('Tilt: one degree more')
   expect(await screen.findByText('Your latest changes are not saved')).toBeOnTheScreen()
   expect(screen.getByText('31°')).toBeOnTheScreen()
 })

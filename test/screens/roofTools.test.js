@@ -7,7 +7,7 @@ const EAST_FACE = { tiltDeg: 35, azimuthDeg: 90, kWp: 4 }
 const WEST_FACE = { ...EAST_FACE, azimuthDeg: 270 }
 
 /** The camera of a phone that lies face up on a roof points into the roof. */
-function placePhoneOnRoof(services, { tiltDeg, magneticAzimuthDeg }) {
+function emitRoofPose(services, { tiltDeg, magneticAzimuthDeg }) {
   const pose = { azimuthDeg: magneticAzimuthDeg - 180, elevationDeg: tiltDeg - 90, rollDeg: 70 }
   act(() => services.motion.emitPose(pose))
 }
@@ -60,7 +60,7 @@ describe('measuring the roof', () => {
     // The declination at the fixture's site, near Boulder, is about 7° east.
     const { services } = await renderReport({ roofFaces: [EAST_FACE] })
     await pressControl('Measure the roof')
-    placePhoneOnRoof(services, { tiltDeg: 28, magneticAzimuthDeg: 200 })
+    emitRoofPose(services, { tiltDeg: 28, magneticAzimuthDeg: 200 })
     await screen.findByText('28°')
 
     await pressControl('Use these angles')
@@ -72,7 +72,7 @@ describe('measuring the roof', () => {
   test('a flat roof keeps its facing', async () => {
     const { services } = await renderReport({ roofFaces: [EAST_FACE] })
     await pressControl('Measure the roof')
-    placePhoneOnRoof(services, { tiltDeg: 1, magneticAzimuthDeg: 300 })
+    emitRoofPose(services, { tiltDeg: 1, magneticAzimuthDeg: 300 })
     await screen.findByText('Flat')
 
     await pressControl('Use these angles')
@@ -83,7 +83,7 @@ describe('measuring the roof', () => {
   test('a delayed measurement stops the sensor, so that picking the phone up changes nothing', async () => {
     const { services } = await renderReport()
     await pressControl('Measure the roof')
-    placePhoneOnRoof(services, { tiltDeg: 28, magneticAzimuthDeg: 200 })
+    emitRoofPose(services, { tiltDeg: 28, magneticAzimuthDeg: 200 })
     await pressControl('Measure in 5 seconds')
 
     await screen.findByText('Measure again')

@@ -1,14 +1,11 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import { createPhotoFixtures } from '../fixtures/reportDocuments'
 import { createSiteFixture } from '../fixtures/sites'
+import { pressControl } from './controls'
 import { createPhoneServices, renderApp } from './renderApp'
 import { openSite } from './siteReport'
 
 const HIDDEN = { includeHiddenElements: true }
-
-export async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }))
-}
 
 async function renderSite({ photoCount = 2, locale, ...siteOverrides } = {}) {
   const site = createSiteFixture({ photos: createPhotoFixtures(photoCount), ...siteOverrides })

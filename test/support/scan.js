@@ -18,7 +18,7 @@ export function findControl(key, values) {
   return screen.findByLabelText(translate(key, values))
 }
 
-export async function press(...keys) {
+export async function pressKeys(...keys) {
   for (const key of keys) await fireEventAsync.press(await findControl(key))
 }
 
@@ -38,20 +38,20 @@ export async function pointCamera(services, azimuthDeg, elevationDeg, location =
 /** Launches the app, taps New scan (or resumes `scanDraft`) and waits for the scan's toolbar. */
 export async function openScan({ services = createPhoneServices(), ...data } = {}) {
   await renderApp({ services, ...data })
-  await press(data.scanDraft ? 'sites.draft.resume' : 'sites.newScan')
+  await pressKeys(data.scanDraft ? 'sites.draft.resume' : 'sites.newScan')
   await findControl('general.done')
   return services
 }
 
 /** Traces a level skyline through `azimuthsDeg` with the reticle, and leaves Map shade. */
 export async function traceSkyline(services, azimuthsDeg, elevationDeg, location) {
-  await press('scan.toolbar.mapShade', 'scan.map.tools.trace')
+  await pressKeys('scan.toolbar.mapShade', 'scan.map.tools.trace')
   await pointCamera(services, azimuthsDeg[0], elevationDeg, location)
-  await press('scan.map.startTracing')
+  await pressKeys('scan.map.startTracing')
   for (const azimuthDeg of azimuthsDeg.slice(1)) {
     await pointCamera(services, azimuthDeg, elevationDeg, location)
   }
-  await press('scan.map.pauseTracing', 'scan.toolbar.mapShade')
+  await pressKeys('scan.map.pauseTracing', 'scan.toolbar.mapShade')
 }
 
 export async function takePhoto(photoCount) {
@@ -73,7 +73,7 @@ export async function readStoredDraft({ files }) {
 
 /** Taps Done, waits for the report, and returns the only stored site. */
 export async function finishScan({ files }) {
-  await press('general.done')
+  await pressKeys('general.done')
   await waitFor(() => expect(screen.queryByLabelText(translate('scan.close'))).toBeNull())
   await advanceTimers(600)
   const [siteId, ...otherSiteIds] = await files.listDirectory(SITES_DIRECTORY)
@@ -93,8 +93,4 @@ export function getDrawnLines(testID) {
     .UNSAFE_getAllByProps({ testID })
     .filter((node) => node.props.jestAnimatedProps)
   return parsePathData(path.props.jestAnimatedProps.value.d).filter((line) => line.length > 1)
-}
-
-export function readYearlyKWh() {
-  return Number(screen.getByTestId('yearly-kwh').children.join('').replace(/\D/g, ''))
 }

@@ -1,13 +1,13 @@
 import { createBackupFixture } from '../../../test/fixtures/backups'
 import { createSiteFixtures } from '../../../test/fixtures/sites'
+import { tapKey, tapKeys } from '../navigation'
 
 const SITE_OPTIONS = { hasDemoSites: true, photoCount: 6 }
 const BACKUP_SITES = createSiteFixtures(12, { photoCount: 1 })
 const BACKUP_BYTES = createBackupFixture(BACKUP_SITES)
 
-async function openBackup(phone) {
-  await phone.tap(phone.translate('settings.title'))
-  await phone.tap(phone.translate('settings.backup'))
+function openBackup(phone) {
+  return tapKeys(phone, ['settings.title', 'settings.backup'])
 }
 
 function createBackupState(name, settings) {
@@ -17,7 +17,7 @@ function createBackupState(name, settings) {
     async prepare(phone) {
       await openBackup(phone)
       await phone.updateSettings(settings)
-      await phone.tap(phone.translate('backup.create.action'))
+      await tapKey(phone, 'backup.create.action')
     },
   }
 }

@@ -1,4 +1,5 @@
 import { createEmptyObstruction } from '../../../utils/shade/obstruction'
+import { openFromReport } from '../navigation'
 
 const EXPORT_TIMEOUT_MS = 60_000
 const PROPOSAL_OPTIONS = {
@@ -13,17 +14,16 @@ const PROPOSAL_OPTIONS = {
   },
 }
 
-/** Opens the export of the first demo site, taps the controls of `tapKeys`, waits for `textKey`. */
+/** Opens the export of the first demo site, taps the controls of `keys`, waits for `textKey`. */
 function createState(
   name,
-  { tapKeys = [], textKey = 'export.coordinates', prepare, ...options } = {},
+  { keys = [], textKey = 'export.coordinates', prepare, ...options } = {},
 ) {
   return {
     name: `export-${name}`,
     options: { hasDemoSites: true, photoCount: 2, ...options },
     async prepare(phone) {
-      await phone.tap('Garage roof')
-      for (const key of ['report.export', ...tapKeys]) await phone.tap(phone.translate(key))
+      await openFromReport(phone, ['report.export', ...keys])
       await phone.waitForText(phone.translate(textKey), { timeout: EXPORT_TIMEOUT_MS })
       await prepare?.(phone)
     },
@@ -38,17 +38,17 @@ export const states = [
     prepare: (phone) => phone.find(phone.translate('export.company')).scrollIntoViewIfNeeded(),
   }),
   createState('proposal', PROPOSAL_OPTIONS),
-  createState('image', { tapKeys: ['export.formats.png'] }),
-  createState('working', { pendingMethods: ['print.createPdf'], tapKeys: ['export.share.pdf'] }),
+  createState('image', { keys: ['export.formats.png'] }),
+  createState('working', { pendingMethods: ['print.createPdf'], keys: ['export.share.pdf'] }),
   createState('failed', {
     failingMethods: ['print.createPdf'],
-    tapKeys: ['export.share.pdf'],
+    keys: ['export.share.pdf'],
     textKey: 'export.failed',
   }),
-  createState('saved', { tapKeys: SAVE_KEYS, textKey: 'export.saved' }),
+  createState('saved', { keys: SAVE_KEYS, textKey: 'export.saved' }),
   createState('gallery-denied', {
     isGalleryDenied: true,
-    tapKeys: SAVE_KEYS,
+    keys: SAVE_KEYS,
     textKey: 'export.denied.title',
   }),
 ]

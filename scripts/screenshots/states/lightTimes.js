@@ -1,6 +1,6 @@
 import { createJaggedObstruction } from '../../../test/fixtures/sites'
 import { createEmptyObstruction } from '../../../utils/shade/obstruction'
-import { scrollToEnd } from '../navigation'
+import { scrollToEnd, tapKey } from '../navigation'
 
 const NAME = 'Garage roof'
 const MUNICH = {
@@ -16,7 +16,7 @@ const TREES = createJaggedObstruction(6)
 const BARE_TREES = { ...TREES, deciduous: TREES.horizon.map((_value, index) => index < 150) }
 
 async function openForSite(phone) {
-  await phone.tap(phone.translate('lightTimes.today.title', { name: NAME }))
+  await tapKey(phone, 'lightTimes.today.title', { name: NAME })
   await phone.find(phone.translate('lightTimes.events.solarNoon')).waitFor()
 }
 
@@ -26,12 +26,12 @@ async function openAndScroll(phone) {
 }
 
 function openWithoutSite(phone) {
-  return phone.tap(phone.translate('lightTimes.title'))
+  return tapKey(phone, 'lightTimes.title')
 }
 
 async function typeCoordinates(phone, text) {
   await openWithoutSite(phone)
-  await phone.tap(phone.translate('location.enterCoordinates'))
+  await tapKey(phone, 'location.enterCoordinates')
   await phone.fill(phone.translate('location.coordinates'), text)
 }
 
@@ -70,7 +70,7 @@ export const states = [
     options: { sites: [MUNICH], now: '2027-09-20T10:30:00Z' },
     async prepare(phone) {
       await openForSite(phone)
-      await phone.tap(phone.translate('lightTimes.datePicker.title'))
+      await tapKey(phone, 'lightTimes.datePicker.title')
     },
   },
   {
@@ -97,7 +97,7 @@ export const states = [
     options: DENIED,
     async prepare(phone) {
       await typeCoordinates(phone, '148.1, 11.5')
-      await phone.tap(phone.translate('location.submit'))
+      await tapKey(phone, 'location.submit')
     },
   },
   {
@@ -105,7 +105,7 @@ export const states = [
     options: DENIED,
     async prepare(phone) {
       await typeCoordinates(phone, '47.56, 7.59')
-      await phone.tap(phone.translate('location.timeZone'))
+      await tapKey(phone, 'location.timeZone')
     },
   },
   { name: 'today-card-day', options: { hasDemoSites: true, now: '2027-02-20T13:48:00Z' } },

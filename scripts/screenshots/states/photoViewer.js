@@ -1,4 +1,5 @@
 import { getPhotoPath } from '../../../store/storage/paths'
+import { openFromReport, tapKey } from '../navigation'
 
 function getCenter({ page }) {
   const { width, height } = page.viewportSize()
@@ -13,8 +14,7 @@ function createState(name, { prepare, ...options } = {}) {
     async prepare(phone) {
       const { translate } = phone
       const bearing = `193°\u00a0${translate('general.compassPoints')[4]}`
-      await phone.tap('Garage roof')
-      await phone.tap(translate('report.tabs.sky'))
+      await openFromReport(phone, ['report.tabs.sky'])
       await phone.tap(translate('report.photos.open', { number: 2, bearing }))
       await phone.waitForText(translate('photo.overlay'))
       await prepare?.(phone)
@@ -26,7 +26,7 @@ export const states = [
   createState('overlay'),
   createState('plain', {
     photoCount: 2,
-    prepare: (phone) => phone.tap(phone.translate('photo.overlay')),
+    prepare: (phone) => tapKey(phone, 'photo.overlay'),
   }),
   createState('zoomed', {
     async prepare(phone) {
@@ -43,6 +43,6 @@ export const states = [
         pager.scrollLeft = 1.6 * pager.clientWidth
       }),
   }),
-  createState('delete', { prepare: (phone) => phone.tap(phone.translate('general.delete')) }),
+  createState('delete', { prepare: (phone) => tapKey(phone, 'general.delete') }),
   createState('missing', { files: { [getPhotoPath('demo-1', 'photo-2')]: null } }),
 ]

@@ -1,6 +1,7 @@
 import { getPhotoPath } from '../../../store/storage/paths'
 import { createRange } from '../../../utils/arrays'
 import { createEmptyObstruction } from '../../../utils/shade/obstruction'
+import { tapKey, tapKeys } from '../navigation'
 
 const SITE_NAME = 'Garage roof'
 const POLAR_SITE = { lat: 78.22, lon: 15.63, elevationM: 8, timeZone: 'Arctic/Longyearbyen' }
@@ -33,15 +34,15 @@ function createFaces(faceCount) {
   }))
 }
 
-/** Opens the first demo site, taps the controls of `tapKeys`, then runs `prepare`. */
-function createState(name, { tapKeys = [], prepare, ...options } = {}) {
+/** Opens the first demo site, taps the controls of `keys`, then runs `prepare`. */
+function createState(name, { keys = [], prepare, ...options } = {}) {
   return {
     name: `report-${name}`,
     options: { hasDemoSites: true, ...options },
     async prepare(phone) {
       await phone.page.getByRole('button', { name: new RegExp(`^${SITE_NAME}`) }).click()
       await phone.find(phone.translate('report.export')).waitFor()
-      for (const key of tapKeys) await phone.tap(phone.translate(key))
+      await tapKeys(phone, keys)
       await prepare?.(phone)
     },
   }
@@ -61,8 +62,8 @@ export const states = [
   createState('yield-month', {
     prepare: (phone) => phone.tap(phone.translate('calendar.months')[6]),
   }),
-  createState('clear-sky', { tapKeys: ['report.clearSky'] }),
-  createState('at-optimum', { tapKeys: ['report.optimum.apply'] }),
+  createState('clear-sky', { keys: ['report.clearSky'] }),
+  createState('at-optimum', { keys: ['report.optimum.apply'] }),
   createState('invalid-field', {
     async prepare(phone) {
       await phone.fill(phone.translate('report.systemSize'), '5000')
@@ -81,41 +82,41 @@ export const states = [
   createState('save-failed', {
     async prepare(phone) {
       await phone.updateSettings({ isDiskFull: true })
-      await phone.tap(phone.translate('report.clearSky'))
+      await tapKey(phone, 'report.clearSky')
       await phone.waitForText(phone.translate('general.saveFailed.title'))
     },
   }),
-  createState('method', { tapKeys: ['report.method.title'] }),
+  createState('method', { keys: ['report.method.title'] }),
   createState('edit-name', { prepare: openSiteSheet }),
   createState('edit-location', {
     async prepare(phone) {
       await openSiteSheet(phone)
-      await phone.tap(phone.translate('location.change'))
+      await tapKey(phone, 'location.change')
     },
   }),
-  createState('sun-hours', { tapKeys: ['report.tabs.sunHours'] }),
+  createState('sun-hours', { keys: ['report.tabs.sunHours'] }),
   createState('sun-hours-overhang', {
     siteChanges: { obstruction: OVERHANG_OBSTRUCTION },
-    tapKeys: ['report.tabs.sunHours'],
+    keys: ['report.tabs.sunHours'],
   }),
   createState('sun-hours-polar', {
     siteChanges: POLAR_SITE,
-    tapKeys: ['report.tabs.sunHours', 'report.previousMonth'],
+    keys: ['report.tabs.sunHours', 'report.previousMonth'],
   }),
-  createState('sky', { photoCount: 5, tapKeys: ['report.tabs.sky'] }),
+  createState('sky', { photoCount: 5, keys: ['report.tabs.sky'] }),
   createState('sky-links', {
-    tapKeys: ['report.tabs.sky'],
+    keys: ['report.tabs.sky'],
     prepare: scrollTo('report.links.horizonFiles'),
   }),
   createState('sky-no-photos', {
     siteChanges: { obstruction: createPartialObstruction(130, 220) },
-    tapKeys: ['report.tabs.sky'],
+    keys: ['report.tabs.sky'],
     prepare: scrollTo('report.photos.emptyTitle'),
   }),
   createState('sky-missing-photo', {
     photoCount: 2,
     files: { [getPhotoPath('demo-1', 'photo-2')]: null },
-    tapKeys: ['report.tabs.sky'],
+    keys: ['report.tabs.sky'],
     prepare: scrollTo('report.rescan'),
   }),
 ]

@@ -1,6 +1,7 @@
 import { createWaterfrontHorizon } from '../../../dev/demoSkylines'
 import { createPhotoFixture } from '../../../test/fixtures/sites'
 import { createRange } from '../../../utils/arrays'
+import { tapKey, tapKeys } from '../navigation'
 
 const MUNICH = { lat: 48.137, lon: 11.575, elevationM: 519, timeZone: 'Europe/Berlin' }
 const NIGHT = { now: '2027-02-16T21:30:00Z', panorama: 'night' }
@@ -19,17 +20,13 @@ function createDraft(photoCount = 0) {
   }
 }
 
-async function tapKeys(phone, ...keys) {
-  for (const key of keys) await phone.tap(phone.translate(key))
-}
-
 /** A state that opens the scan, taps the controls named by `keys`, then runs `finish`. */
 function createState(name, options, keys = [], finish) {
   return {
     name: `scan-${name}`,
     options: { pose: SUN_POSE, ...options },
     async prepare(phone) {
-      await tapKeys(phone, options.scanDraft ? 'sites.draft.resume' : 'sites.newScan', ...keys)
+      await tapKeys(phone, [options.scanDraft ? 'sites.draft.resume' : 'sites.newScan', ...keys])
       await finish?.(phone)
     },
   }
@@ -132,8 +129,8 @@ export const states = [
     waitForKey('scan.notices.interference.title'),
   ),
   createState('nudge', {}, [], async (phone) => {
-    await phone.tap(phone.translate('scan.compass.status.good', { bound: '20°' }))
-    await tapKeys(phone, 'scan.compass.nudgeRight', 'scan.compass.nudgeRight')
+    await tapKey(phone, 'scan.compass.status.good', { bound: '20°' })
+    await tapKeys(phone, ['scan.compass.nudgeRight', 'scan.compass.nudgeRight'])
   }),
   createState('aligning', {}, ['scan.toolbar.align']),
   createState(
@@ -146,7 +143,7 @@ export const states = [
   ),
   createState('menu', { scanDraft: createDraft(2) }, [MENU]),
   createState('twelve-photos', { scanDraft: createDraft(12) }, [], (phone) =>
-    phone.tap(phone.translate('scan.toolbar.shutter', { photoCount: 12, maxCount: 12 })),
+    tapKey(phone, 'scan.toolbar.shutter', { photoCount: 12, maxCount: 12 }),
   ),
   createState('camera-denied', { cameraPermission: 'blocked' }, [], waitForKey('general.done')),
   createState(

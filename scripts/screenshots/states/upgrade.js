@@ -1,7 +1,9 @@
+import { tapKey } from '../navigation'
+
 const OFFER_OPTIONS = { hasDemoSites: true }
 
 async function openUpgrade(phone) {
-  await phone.tap(phone.translate('settings.title'))
+  await tapKey(phone, 'settings.title')
   await phone.tap('Sunsill Pro')
 }
 
@@ -21,7 +23,7 @@ function createPurchaseState(name, purchaseOutcome) {
 
 async function openRestoreForm(phone) {
   await openUpgrade(phone)
-  await phone.tap(phone.translate('upgrade.restore.title'))
+  await tapKey(phone, 'upgrade.restore.title')
 }
 
 export const states = [
@@ -43,7 +45,7 @@ export const states = [
     async prepare(phone) {
       await openRestoreForm(phone)
       await phone.fill(phone.translate('upgrade.restore.code'), 'GPA.1234-5678')
-      await phone.tap(phone.translate('upgrade.restore.submit'))
+      await tapKey(phone, 'upgrade.restore.submit')
     },
   },
   createPurchaseState('active', 'purchased'),

@@ -6,11 +6,11 @@ import {
   finishScan,
   openScan,
   pointCamera,
-  press,
+  pressKeys,
   readStoredDraft,
-  readYearlyKWh,
   translate,
 } from '../../support/scan'
+import { readYearlyKWh } from '../../support/siteReport'
 import { dragFinger } from '../../support/touch'
 
 jest.useFakeTimers()
@@ -23,7 +23,7 @@ async function openScanWithoutLocation() {
   const services = createPhoneServices()
   services.location.setPermission('blocked')
   await renderApp({ services })
-  await press('sites.newScan')
+  await pressKeys('sites.newScan')
   await screen.findByText(translate('location.status.blocked.title'))
   return services
 }
@@ -42,9 +42,9 @@ describe('location', () => {
 
   test('No minus key: the South switch gives a southern site, whose panel faces north', async () => {
     const services = await openScanWithoutLocation()
-    await press('location.enterCoordinates')
+    await pressKeys('location.enterCoordinates')
     await typeCoordinates('33.87, 151.21')
-    await press('location.hemisphere.south', 'location.submit')
+    await pressKeys('location.hemisphere.south', 'location.submit')
 
     const site = await finishScan(services)
     expect(site).toMatchObject({ lat: -33.87, lon: 151.21, timeZone: 'Australia/Sydney' })
@@ -53,9 +53,9 @@ describe('location', () => {
 
   test('the location can be changed after a fix', async () => {
     const services = await openScan()
-    await press('scan.menu.open', 'location.change')
+    await pressKeys('scan.menu.open', 'location.change')
     await typeCoordinates('35.01, 135.77')
-    await press('location.submit')
+    await pressKeys('location.submit')
 
     expect(await finishScan(services)).toMatchObject({ lat: 35.01, lon: 135.77 })
   })
@@ -107,7 +107,7 @@ describe('the sky diagram replaces the camera view', () => {
     const services = createPhoneServices()
     services.camera.setPermission('blocked')
     await openScan({ services })
-    await press('scan.fallback.actions.blocked')
+    await pressKeys('scan.fallback.actions.blocked')
     expect(services.appState.settingsOpenCount).toBe(1)
 
     await act(async () => services.appState.setActive(false))
@@ -123,7 +123,7 @@ describe('the sky diagram replaces the camera view', () => {
     expect(screen.getByText(translate('scan.fallback.reasons.failed'))).toBeOnTheScreen()
 
     services.camera.setPreviewFailure(null)
-    await press('scan.fallback.actions.failed')
+    await pressKeys('scan.fallback.actions.failed')
     expect(await screen.findByTestId('camera-preview')).toBeOnTheScreen()
   })
 

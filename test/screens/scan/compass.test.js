@@ -10,7 +10,7 @@ import {
   getMarkerPosition,
   openScan,
   pointCamera,
-  press,
+  pressKeys,
   SCREEN_CENTER,
   takePhoto,
   traceSkyline,
@@ -38,9 +38,9 @@ function getSunErrorDeg() {
 }
 
 async function alignOnSun() {
-  await press('scan.toolbar.align')
+  await pressKeys('scan.toolbar.align')
   expect(screen.getByText(translate('scan.align.warning'))).toBeOnTheScreen()
-  await press('scan.align.sun.action')
+  await pressKeys('scan.align.sun.action')
   await advanceTimers(400)
 }
 
@@ -70,7 +70,7 @@ test('Overlay sits low: alignment removes 2° of pitch bias, also after a restar
 
   await advanceTimers(600)
   await restartApp(services)
-  await press('sites.newScan')
+  await pressKeys('sites.newScan')
   await findControl('general.done')
   await pointAtSun(services, { pitchBiasDeg: 2 })
   expect(getSunErrorDeg()).toBeLessThan(0.05)
@@ -96,7 +96,12 @@ test('a corrected location turns what is mapped by the change in declination', a
   await openScan({ services })
   await traceSkyline(services, [130, 150], 20, CAPE_TOWN)
   await takePhoto(0)
-  await press('scan.menu.open', 'location.change', 'location.hemisphere.south', 'location.submit')
+  await pressKeys(
+    'scan.menu.open',
+    'location.change',
+    'location.hemisphere.south',
+    'location.submit',
+  )
 
   const { obstruction, photos } = await finishScan(services)
   expect([128, 131, 149, 152].map((index) => obstruction.horizon[index])).toEqual([-5, 20, 20, -5])
@@ -111,7 +116,7 @@ test('an alignment survives an interruption of the scan', async () => {
   await advanceTimers(1200)
 
   await restartApp(services)
-  await press('sites.draft.resume')
+  await pressKeys('sites.draft.resume')
   await findControl('scan.compass.status.aligned', { bound: '2°' })
   await pointAtSun(services, { headingBiasDeg: 30 })
   expect(getSunErrorDeg()).toBeLessThan(0.05)
@@ -129,7 +134,7 @@ test('aligning on something that cannot be the sun changes nothing', async () =>
 test('the nudge moves the paths as its arrows say, by at most 10°', async () => {
   const services = await openScan()
   await pointAtSun(services, {})
-  await press('scan.compass.status.unchecked')
+  await pressKeys('scan.compass.status.unchecked')
   const nudgeButton = await findControl('scan.compass.nudgeRight')
   for (let count = 0; count < 12; count += 1) fireEvent.press(nudgeButton)
   await advanceTimers(400)

@@ -9,7 +9,7 @@ import {
   finishScan,
   openScan,
   pointCamera,
-  press,
+  pressKeys,
   readStoredDraft,
   takePhoto,
   traceSkyline,
@@ -36,7 +36,7 @@ describe('leaving', () => {
   test('a scan that only looked at the sky closes at once and leaves no draft', async () => {
     const services = await openScan()
     await pointCamera(services, 180, 20)
-    await press('scan.close')
+    await pressKeys('scan.close')
 
     expect(await readStoredDraft(services)).toBeNull()
     expect(queryScan()).toBeNull()
@@ -45,14 +45,14 @@ describe('leaving', () => {
   test('a scan with content asks first, and can go on', async () => {
     const services = await openScan()
     await traceSkyline(services, [170, 190], 12)
-    await press('scan.close', 'scan.leave.stay')
+    await pressKeys('scan.close', 'scan.leave.stay')
 
     expect((await finishScan(services)).obstruction.horizon[180]).toBe(12)
   })
 
   test('discarding removes the draft and its photos', async () => {
     const services = await openScan({ scanDraft: createDraft(1) })
-    await press('scan.close', 'scan.leave.discard')
+    await pressKeys('scan.close', 'scan.leave.discard')
 
     expect(await readStoredDraft(services)).toBeNull()
     expect(services.files.listAllFiles().filter((path) => path.endsWith('.jpg'))).toEqual([])
@@ -62,7 +62,7 @@ describe('leaving', () => {
   test('finishing later keeps the draft', async () => {
     const services = await openScan()
     await traceSkyline(services, [170, 190], 12)
-    await press('scan.close', 'scan.leave.keepDraft')
+    await pressKeys('scan.close', 'scan.leave.keepDraft')
 
     expect((await readStoredDraft(services)).obstruction.horizon[180]).toBe(12)
     expect(queryScan()).toBeNull()
@@ -75,7 +75,7 @@ test('a scan survives a closed app with its skyline and photo', async () => {
   await takePhoto(0)
   await readStoredDraft(services)
   await restartApp(services)
-  await press('sites.draft.resume')
+  await pressKeys('sites.draft.resume')
 
   const site = await finishScan(services)
   expect([site.obstruction.horizon[180], site.photos.length]).toEqual([12, 1])
@@ -86,7 +86,7 @@ test("a rescan asks before it replaces another site's draft", async () => {
   const site = createSiteFixture()
   const { services } = await renderApp({ sites: [site], scanDraft: createDraft(1) })
   fireEvent.press(await screen.findByText(site.name))
-  await press('report.tabs.sky', 'report.rescan', 'scan.otherDraft.keep')
+  await pressKeys('report.tabs.sky', 'report.rescan', 'scan.otherDraft.keep')
 
   expect((await readStoredDraft(services)).siteId).toBe('draft')
   expect(queryScan()).toBeNull()
@@ -117,7 +117,7 @@ describe('photos', () => {
     expect(screen.getByText('All 12 photos are taken')).toBeOnTheScreen()
     expect(services.camera.photoCount).toBe(0)
 
-    await press('scan.menu.open', 'scan.menu.removePhoto')
+    await pressKeys('scan.menu.open', 'scan.menu.removePhoto')
     await takePhoto(11)
     expect(services.camera.photoCount).toBe(1)
   })

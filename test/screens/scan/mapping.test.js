@@ -8,7 +8,7 @@ import {
   getDrawnLines,
   openScan,
   pointCamera,
-  press,
+  pressKeys,
   SCREEN_CENTER,
   traceSkyline,
   translate,
@@ -21,7 +21,7 @@ async function mapAutomatically(services, azimuthDeg, skylineDeg) {
   const jpegBytes = createSkylineFrame({ azimuthDeg, elevationDeg: 20 }, () => skylineDeg)
   services.camera.setFrameSource(() => jpegBytes)
   await pointCamera(services, azimuthDeg, 20)
-  await press('scan.toolbar.mapShade')
+  await pressKeys('scan.toolbar.mapShade')
   await advanceTimers(400)
   // The first call renders the result; this one draws it.
   await advanceTimers(50)
@@ -41,7 +41,7 @@ test('Map shade reads the skyline from the camera and says what is missing', asy
 test('frames are captured only in the automatic tool', async () => {
   const services = await openScan()
   await mapAutomatically(services, 110, 25)
-  await press('scan.map.tools.edit')
+  await pressKeys('scan.map.tools.edit')
   const { frameCount } = services.camera
   await advanceTimers(1000)
 
@@ -52,13 +52,13 @@ test('frames are captured only in the automatic tool', async () => {
 test('a finger corrects the automatic skyline, and later frames do not undo it', async () => {
   const services = await openScan()
   await mapAutomatically(services, 180, 30)
-  await press('scan.map.tools.edit')
+  await pressKeys('scan.map.tools.edit')
   dragFinger(
     screen.getByTestId('edit-surface'),
     { ...SCREEN_CENTER, x: 170 },
     { ...SCREEN_CENTER, x: 220 },
   )
-  await press('scan.map.tools.automatic')
+  await pressKeys('scan.map.tools.automatic')
   await advanceTimers(900)
 
   const { horizon } = (await finishScan(services)).obstruction
@@ -71,18 +71,18 @@ test('in the dark, tracing is offered instead', async () => {
   const darkFrame = encodeImage(createImage(() => [4, 4, 6]))
   services.camera.setFrameSource(() => darkFrame)
   await pointCamera(services, 180, 20)
-  await press('scan.toolbar.mapShade')
+  await pressKeys('scan.toolbar.mapShade')
   await advanceTimers(1200)
 
   expect(screen.getByText(translate('scan.map.rejections.tooDark.title'))).toBeOnTheScreen()
-  await press('scan.map.traceInstead')
+  await pressKeys('scan.map.traceInstead')
   expect(screen.getByLabelText(translate('scan.map.startTracing'))).toBeOnTheScreen()
 })
 
 test('an interruption pauses the trace', async () => {
   const services = await openScan()
   await pointCamera(services, 100, 12)
-  await press('scan.toolbar.mapShade', 'scan.map.tools.trace', 'scan.map.startTracing')
+  await pressKeys('scan.toolbar.mapShade', 'scan.map.tools.trace', 'scan.map.startTracing')
   await act(async () => services.appState.setActive(false))
   await act(async () => services.appState.setActive(true))
   await pointCamera(services, 200, 40)
@@ -95,7 +95,7 @@ test('undo removes one whole traced line', async () => {
   const services = await openScan()
   await traceSkyline(services, [90, 100, 110], 12)
   await traceSkyline(services, [200, 210, 220], 30)
-  await press('scan.toolbar.mapShade', 'general.undo')
+  await pressKeys('scan.toolbar.mapShade', 'general.undo')
 
   const { horizon } = (await finishScan(services)).obstruction
   expect([horizon[95], horizon[205], horizon[215]]).toEqual([12, -5, -5])
@@ -104,7 +104,7 @@ test('undo removes one whole traced line', async () => {
 test('clear removes everything that was mapped', async () => {
   const services = await openScan()
   await traceSkyline(services, [170, 190], 12)
-  await press('scan.menu.open', 'scan.menu.clear')
+  await pressKeys('scan.menu.open', 'scan.menu.clear')
 
   expect(new Set((await finishScan(services)).obstruction.horizon)).toEqual(new Set([-5]))
 })
@@ -112,7 +112,7 @@ test('clear removes everything that was mapped', async () => {
 test("an overhang's traced edge becomes the ceiling", async () => {
   const services = await openScan()
   await pointCamera(services, 150, 40)
-  await press('scan.menu.open', 'scan.menu.overhang.title', 'scan.map.startTracing')
+  await pressKeys('scan.menu.open', 'scan.menu.overhang.title', 'scan.map.startTracing')
   await pointCamera(services, 210, 40)
 
   const { horizon, ceiling } = (await finishScan(services)).obstruction
@@ -124,7 +124,7 @@ test("a rescan shows the site's skyline, replaces only what it measures and retu
   const site = createSiteFixture({ obstruction })
   const { services } = await renderApp({ sites: [site] })
   fireEvent.press(await screen.findByText(site.name))
-  await press('report.tabs.sky', 'report.rescan')
+  await pressKeys('report.tabs.sky', 'report.rescan')
   await pointCamera(services, 180, 15, site)
   expect(getDrawnLines('skyline-outline').length).toBeGreaterThan(0)
 
@@ -139,9 +139,9 @@ test('the overhang editor opens the scan ready to trace the overhang', async () 
   const site = createSiteFixture()
   const { services } = await renderApp({ sites: [site] })
   fireEvent.press(await screen.findByText(site.name))
-  await press('report.tabs.sky', 'report.links.overhang', 'shadeTools.traceOverhang')
+  await pressKeys('report.tabs.sky', 'report.links.overhang', 'shadeTools.traceOverhang')
   await pointCamera(services, 170, 50, site)
-  await press('scan.map.startTracing')
+  await pressKeys('scan.map.startTracing')
   await pointCamera(services, 190, 50, site)
 
   const { horizon, ceiling } = (await finishScan(services)).obstruction

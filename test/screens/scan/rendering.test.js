@@ -14,7 +14,7 @@ import {
   getMarkerPosition,
   openScan,
   pointCamera,
-  press,
+  pressKeys,
 } from '../../support/scan'
 
 jest.useFakeTimers()
@@ -28,7 +28,7 @@ async function openProfiledScan() {
       <App services={services} SafeArea={PhoneSafeArea} />
     </Profiler>,
   )
-  await press('sites.newScan')
+  await pressKeys('sites.newScan')
   await findControl('general.done')
   await pointCamera(services, 155, 25)
   return { services, onRender }
@@ -57,7 +57,7 @@ test.each([
   ['tracing', ['scan.toolbar.mapShade', 'scan.map.tools.trace', 'scan.map.startTracing']],
 ])('sensor samples cause no React render while %s', async (_name, keys) => {
   const { services, onRender } = await openProfiledScan()
-  await press(...keys)
+  await pressKeys(...keys)
   expect(onRender).toHaveBeenCalled()
   onRender.mockClear()
   createRange(100).forEach((index) => emitSample(services, index))

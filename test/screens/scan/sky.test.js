@@ -7,7 +7,7 @@ import {
   getMarkerPosition,
   openScan,
   pointCamera,
-  press,
+  pressKeys,
   SCREEN_CENTER,
   translate,
 } from '../../support/scan'
@@ -27,7 +27,7 @@ test('the scrubber moves the sun, and Now brings it back', async () => {
   expect(readSun()).toMatch(/elevation 31\.0°, azimuth 180\.\d°/)
   expect(getMarkerPosition('sun-marker').x).toBeGreaterThan(SCREEN_CENTER.x)
 
-  await press('scan.time.now')
+  await pressKeys('scan.time.now')
   expect(readSun()).toBe(liveReadout)
 })
 
@@ -64,7 +64,7 @@ test('the moon toggle adds its arc, phase and angles', async () => {
   const services = createPhoneServices({ now: '2027-01-16T00:00:00Z', locale })
   services.location.setFix(buenosAires)
   await openScan({ services })
-  await press('scan.toolbar.moon')
+  await pressKeys('scan.toolbar.moon')
   await pointCamera(services, 321.8, 30.4, buenosAires)
 
   expect(screen.getByText(translate('lightTimes.moonPhases.firstQuarter'))).toBeOnTheScreen()
@@ -78,7 +78,7 @@ test('the moon toggle adds its arc, phase and angles', async () => {
 
 test('night mode recolours the controls and shows the moon', async () => {
   await openScan()
-  await press('scan.menu.open', 'scan.menu.nightMode', 'scan.menu.close')
+  await pressKeys('scan.menu.open', 'scan.menu.nightMode', 'scan.menu.close')
 
   expect(screen.getByText(translate('scan.toolbar.align'))).toHaveStyle({
     color: nightColors.primary,

@@ -1,22 +1,19 @@
-import { createTranslate } from '../../../localization/i18n'
 import { computeLightDay } from '../../../utils/astronomy/lightDay'
 import { getLightOutlook } from '../../../utils/astronomy/lightOutlook'
 import { MS_PER_HOUR } from '../../../utils/calendar'
-import { createFormatter } from '../../../utils/format/formatter'
 import {
   formatMissingMoonEvent,
   formatOutlook,
   formatPeriod,
 } from '../../../utils/format/lightText'
 import { AZIMUTH_COUNT, createEmptyObstruction } from '../../../utils/shade/obstruction'
-import { createFakeLocale } from '../../fakes/fakeLocale'
+import { createLocalization } from '../../support/localization'
 
 const LONDON = { lat: 51.5, lon: -0.1, timeZone: 'Europe/London' }
 const MUNICH = { lat: 48.14, lon: 11.58, timeZone: 'Europe/Berlin' }
 const TROMSO = { lat: 69.65, lon: 18.96, timeZone: 'Europe/Oslo' }
 const POLE = { lat: 90, lon: 0, timeZone: 'UTC' }
-const translate = createTranslate('en')
-const formatter = createFormatter({ translate, locale: createFakeLocale().getLocale() })
+const { translate, formatter } = createLocalization()
 
 function createProfile(value) {
   return new Array(AZIMUTH_COUNT).fill(value)

@@ -1,7 +1,7 @@
 import { colors } from '../../../components/theme'
 import { createOverlayScene, createPhotoOverlay } from '../../../utils/drawing/photoOverlay'
-import { createLocalization } from '../../fixtures/reportDocuments'
 import { createPhotoFixture, createSiteFixture } from '../../fixtures/sites'
+import { createLocalization } from '../../support/localization'
 
 const SIZE = { width: 384, height: 512 }
 // At 40° N the December sun peaks due south, at 26.6°.

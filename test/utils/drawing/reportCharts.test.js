@@ -1,15 +1,13 @@
 import { printColors } from '../../../components/theme'
-import { createTranslate } from '../../../localization/i18n'
 import { createSunHoursGrid } from '../../../utils/drawing/sunHoursGrid'
 import { renderSvgMarkup } from '../../../utils/drawing/svgMarkup'
 import { createYieldChart } from '../../../utils/drawing/yieldChart'
-import { createFormatter } from '../../../utils/format/formatter'
 import { computeSiteReport } from '../../../utils/yield/siteReport'
 import { createUniformObstruction } from '../../fixtures/obstructions'
 import { createSiteFixture } from '../../fixtures/sites'
+import { createLocalization } from '../../support/localization'
 
-const locale = { decimalSeparator: '.', groupSeparator: ',', uses24HourClock: true }
-const formatter = createFormatter({ translate: createTranslate('en'), locale, currency: '€' })
+const { formatter } = createLocalization({ locale: { uses24HourClock: true } })
 const OPTIONS = {
   width: 324,
   height: 260,

@@ -1,8 +1,9 @@
 import Papa from 'papaparse'
 import { createMonthlyCsv } from '../../../utils/export/monthlyCsv'
 import { computeSiteReport } from '../../../utils/yield/siteReport'
-import { createLocalization, MARKUP_NAME } from '../../fixtures/reportDocuments'
+import { MARKUP_NAME } from '../../fixtures/reportDocuments'
 import { createSiteFixture } from '../../fixtures/sites'
+import { createLocalization } from '../../support/localization'
 
 function exportRows({ name = 'Garage roof', decimalSeparator = '.', delimiter = ',' } = {}) {
   const site = createSiteFixture({ name })

@@ -12,7 +12,7 @@ import {
 
 const VIEWPORT = createViewport({ width: 390, height: 844 }, 26)
 
-function project(pose, azimuthDeg, elevationDeg, viewport = VIEWPORT) {
+function projectDirection(pose, azimuthDeg, elevationDeg, viewport = VIEWPORT) {
   const vector = getDirectionVector({ azimuthDeg, elevationDeg })
   return projectVector(getPoseMatrix(pose), viewport, vector)
 }
@@ -33,7 +33,7 @@ describe('projection', () => {
 
   test('the camera direction is at the centre for any pose', () => {
     assertProperty(poseArbitrary, (pose) => {
-      expect(project(pose, pose.azimuthDeg, pose.elevationDeg)).toEqual({
+      expect(projectDirection(pose, pose.azimuthDeg, pose.elevationDeg)).toEqual({
         x: expect.closeTo(195, 6),
         y: expect.closeTo(422, 6),
       })
@@ -41,13 +41,13 @@ describe('projection', () => {
   })
 
   test('a larger azimuth is to the right and a larger elevation is above', () => {
-    const point = project(createPose(180, 0), 190, 10)
+    const point = projectDirection(createPose(180, 0), 190, 10)
     expect(point.x).toBeGreaterThan(195)
     expect(point.y).toBeLessThan(422)
   })
 
   test('a direction behind the camera has no position', () => {
-    expect(project(createPose(180, 0), 0, 0)).toBeNull()
+    expect(projectDirection(createPose(180, 0), 0, 0)).toBeNull()
   })
 })
 

@@ -1,15 +1,11 @@
-import { createTranslate } from '../../../localization/i18n'
 import { getSunArcs } from '../../../utils/astronomy/sunArcs'
-import { createFormatter } from '../../../utils/format/formatter'
 import { createSkyLabels } from '../../../utils/overlay/skyLabels'
-import { createFakeLocale } from '../../fakes/fakeLocale'
+import { createLocalization } from '../../support/localization'
 
 const KYOTO = { lat: 35.01, lon: 135.77, timeZone: 'Asia/Tokyo' }
 
 function listTexts(location, localDate, isIncluded) {
-  const translate = createTranslate('en')
-  const locale = createFakeLocale({ uses24HourClock: true }).getLocale()
-  const context = { ...location, translate, formatter: createFormatter({ translate, locale }) }
+  const context = { ...location, ...createLocalization({ locale: { uses24HourClock: true } }) }
   return createSkyLabels(getSunArcs(location, localDate), context)
     .filter(isIncluded)
     .map((label) => label.text)
