@@ -1,11 +1,9 @@
 import { useMemo } from 'react'
-import { createSkyIllustration, EMBLEM_COLORS } from '../utils/drawing/skyIllustration'
+import { createSkyIllustration } from '../utils/drawing/skyIllustration'
 import DrawingView from './DrawingView'
-import { colors } from './theme'
-
-const PALETTE = { ...colors, ...EMBLEM_COLORS }
+import { emblemColors } from './theme'
 
 export default function SkyIllustration({ size }) {
-  const drawing = useMemo(() => createSkyIllustration({ size, palette: PALETTE }), [size])
+  const drawing = useMemo(() => createSkyIllustration({ size, palette: emblemColors }), [size])
   return <DrawingView drawing={drawing} />
 }

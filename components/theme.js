@@ -106,6 +106,19 @@ export const printColors = {
   overhang: '#63636e',
 }
 
+/** The emblem is lighter than a report's diagram, because no card lies behind it. */
+export const emblemColors = {
+  ...colors,
+  skyZenith: '#1c4486',
+  skyHorizon: '#4c9aec',
+  decemberArc: '#dbeafe',
+  ground: '#101a2e',
+  rim: '#3f74bd',
+}
+
+/** Dims the camera picture and leaves mostly red, as the rest of night mode does. */
+export const NIGHT_FILTER_COLOR = 'rgba(36,0,0,0.74)'
+
 export const radii = { card: 20, control: 12 }
 
 /** One family per weight: Android does not select a custom font's weight from fontWeight. */

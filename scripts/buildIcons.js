@@ -1,18 +1,17 @@
 // Renders the app icon, the Android adaptive icons and the splash image from the app's emblem.
 
 import path from 'node:path'
-import { colors } from '../components/theme'
+import { colors, emblemColors } from '../components/theme'
 import { launchBrowser } from '../test/browser/support/chromium'
-import { createSkyIllustration, EMBLEM_COLORS } from '../utils/drawing/skyIllustration'
+import { createSkyIllustration } from '../utils/drawing/skyIllustration'
 import { renderSvgMarkup } from '../utils/drawing/svgMarkup'
 
 const IMAGE_SIZE = 1024
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/images')
 
-const ICON_PALETTE = { ...colors, ...EMBLEM_COLORS }
 /** Android tints a themed icon and reads only its alpha channel. */
 const MONOCHROME_PALETTE = {
-  ...Object.fromEntries(Object.keys(ICON_PALETTE).map((key) => [key, '#ffffff'])),
+  ...Object.fromEntries(Object.keys(emblemColors).map((key) => [key, '#ffffff'])),
   blocked: 'none',
   skyZenith: 'transparent',
   skyHorizon: 'transparent',
@@ -20,10 +19,10 @@ const MONOCHROME_PALETTE = {
 
 // A launcher's mask is guaranteed to keep only the central 61% of an adaptive icon.
 const IMAGES = [
-  { name: 'icon', emblemShare: 0.84, palette: ICON_PALETTE, background: colors.background },
-  { name: 'adaptive-icon', emblemShare: 0.58, palette: ICON_PALETTE },
+  { name: 'icon', emblemShare: 0.84, palette: emblemColors, background: colors.background },
+  { name: 'adaptive-icon', emblemShare: 0.58, palette: emblemColors },
   { name: 'monochrome-icon', emblemShare: 0.58, palette: MONOCHROME_PALETTE },
-  { name: 'splash-icon', emblemShare: 0.98, palette: ICON_PALETTE },
+  { name: 'splash-icon', emblemShare: 0.98, palette: emblemColors },
 ]
 
 async function buildIcons() {

@@ -1,9 +1,9 @@
 import { useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useServices } from '../../hooks/useServices'
+import { NIGHT_FILTER_COLOR } from '../theme'
 
-// Dims the picture and leaves mostly red, as the rest of night mode does.
-const NIGHT_FILTER_STYLE = { backgroundColor: 'rgba(36,0,0,0.74)', pointerEvents: 'none' }
+const NIGHT_FILTER_STYLE = { backgroundColor: NIGHT_FILTER_COLOR, pointerEvents: 'none' }
 
 /** The camera preview. It runs for as long as it is mounted. */
 export default function CameraLayer({

@@ -31,16 +31,7 @@ function createArc(d, stroke, attributes) {
   return { type: 'path', d, stroke, fill: 'none', strokeWidth: ARC_WIDTH, ...attributes }
 }
 
-/** The emblem is lighter than a report's diagram, because no card lies behind it. */
-export const EMBLEM_COLORS = {
-  skyZenith: '#1c4486',
-  skyHorizon: '#4c9aec',
-  decemberArc: '#dbeafe',
-  ground: '#101a2e',
-  rim: '#3f74bd',
-}
-
-/** `palette` is a theme palette extended by the keys of EMBLEM_COLORS. */
+/** `palette` has the keys of the theme's `emblemColors`. */
 export function createSkyIllustration({ size, palette }) {
   const skyStops = createGradientStops([
     [0, palette.skyZenith],

@@ -1,4 +1,5 @@
 import { escapeHtml } from '../format/escapeHtml'
+import { toKebabCase } from '../format/kebabCase'
 import { scopeDefinitionIds } from './shapes'
 
 /** A printed page inherits a system font, so a font key selects only its weight. */
@@ -6,9 +7,7 @@ const FONT_WEIGHTS = { regular: 400, medium: 500, semiBold: 600, display: 600 }
 const CAMEL_CASE_ATTRIBUTES = /^(gradient|pattern)/
 
 function renderAttribute([name, value]) {
-  const svgName = CAMEL_CASE_ATTRIBUTES.test(name)
-    ? name
-    : name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`)
+  const svgName = CAMEL_CASE_ATTRIBUTES.test(name) ? name : toKebabCase(name)
   return value === undefined ? '' : ` ${svgName}="${escapeHtml(value)}"`
 }
 

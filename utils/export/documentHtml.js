@@ -1,5 +1,6 @@
 import { renderSvgMarkup } from '../drawing/svgMarkup'
 import { escapeHtml } from '../format/escapeHtml'
+import { toKebabCase } from '../format/kebabCase'
 import { isLength } from './documentScaling'
 
 // Divs behave as React Native's views do. The print service has no access to the app's fonts.
@@ -25,7 +26,7 @@ function createStyleSheet({ width, pageHeight }) {
 function renderStyle(style) {
   const declarations = Object.entries(style).map(([name, value]) => {
     const unit = isLength(name, value) ? 'px' : ''
-    return `${name.replace(/[A-Z]/g, '-$&').toLowerCase()}:${value}${unit}`
+    return `${toKebabCase(name)}:${value}${unit}`
   })
   return `style="${escapeHtml(declarations.join(';'))}"`
 }
