@@ -3,7 +3,6 @@ import { getSunPathWeights, getUnscannedSunPathPct } from '../yield/sunPathCover
 import { AZIMUTH_COUNT, getAzimuthIndex, isMeasured } from './obstruction'
 import { findNextMissingAzimuth, getStretchCenter } from './scanRoute'
 
-const COMPLETE_COVERAGE_PCT = 99.5
 /** A target this close to the camera's azimuth is inside the narrowest frame, 34° wide. */
 const AZIMUTH_TOLERANCE_DEG = 10
 /** The frame is about 67° high, so a camera at this elevation sees from -13° to 53°. */
@@ -62,7 +61,7 @@ function chooseAction(pose, target) {
  */
 export function getScanGuidance({ lat, pose, ...skyline }) {
   const sunPathCoveragePct = 100 - getUnscannedSunPathPct(skyline.horizon, lat)
-  if (sunPathCoveragePct >= COMPLETE_COVERAGE_PCT) {
+  if (sunPathCoveragePct === 100) {
     return { action: 'done', target: null, missingPart: null, sunPathCoveragePct }
   }
   if (!pose) return { action: 'hold', target: null, missingPart: null, sunPathCoveragePct }

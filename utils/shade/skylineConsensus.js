@@ -1,5 +1,5 @@
-// The skyline at an azimuth is the highest elevation that most of the frames that saw it call an
-// obstruction. For frames with the same view this is the weighted median. It also lets a frame
+// The skyline at an azimuth is the highest elevation at which the votes for obstruction outweigh
+// those for sky. For frames with the same view this is a weighted quantile. It also lets a frame
 // that saw the top of a white wall overrule lower frames that took the wall for sky.
 
 import {
@@ -10,6 +10,8 @@ import {
   ZENITH_DEG,
 } from './obstruction'
 
+/** The detector misses twigs and pale roofs more often than it takes sky for an obstruction. */
+const SKY_VOTE_WEIGHT = 0.6
 /** Votes this close to the winner are averaged, which reduces the sensor noise. */
 const INLIER_TOLERANCE_DEG = 3
 /** An obstruction that reaches this high counts as reaching the zenith. */
@@ -30,7 +32,7 @@ function isObstructedBelow(votes, elevationDeg) {
   for (let index = 0; index < votes.length; index++) {
     const { topDeg, skylineDeg, bottomDeg, weight } = votes[index]
     if (elevationDeg > topDeg || elevationDeg <= bottomDeg) continue
-    balance += elevationDeg <= skylineDeg ? weight : -weight
+    balance += elevationDeg <= skylineDeg ? weight : -SKY_VOTE_WEIGHT * weight
   }
   return balance > 0
 }
@@ -58,7 +60,7 @@ function averageInliers(votes, centerDeg) {
 }
 
 /** One of { elevationDeg }, { lowerBoundDeg } and { upperBoundDeg }, or {} without votes. */
-export function resolveAzimuth(votes) {
+function resolveAzimuth(votes) {
   if (votes.length === 0) return {}
   const obstructionDeg = findHighestObstruction(votes)
   if (obstructionDeg === null) {
@@ -97,8 +99,8 @@ function fillNarrowGap(horizon, index, lowerBoundDeg = UNKNOWN_ELEVATION_DEG) {
  * which only obstruction was seen, or `upperBounds` the elevation down to which only sky was seen.
  * Bounds are null elsewhere.
  */
-export function resolveSkyline(votes) {
-  const results = votes.byAzimuth.map(resolveAzimuth)
+export function resolveAzimuths(votesByAzimuth) {
+  const results = votesByAzimuth.map(resolveAzimuth)
   const votedHorizon = results.map(({ elevationDeg }) =>
     elevationDeg === undefined ? UNKNOWN_ELEVATION_DEG : toMeasuredElevation(elevationDeg),
   )

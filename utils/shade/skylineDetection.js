@@ -1,6 +1,7 @@
 import { limitImageSize } from './imageResize'
 import { classifyCells } from './skyClassifier'
 import { computeSkyFeatures } from './skyFeatures'
+import { raiseRowsToTwigs } from './skylineTwigs'
 import { findSkylinePath, snapPathToEdges } from './skylinePath'
 
 /** The long side, in pixels, of the images that the model is trained on. */
@@ -30,7 +31,7 @@ export function* detectSkylineInSteps(image, applyPriors) {
   }
   yield
   applyPriors?.(logits, features)
-  return snapPathToEdges(findSkylinePath(logits, features), image)
+  return raiseRowsToTwigs(snapPathToEdges(findSkylinePath(logits, features), image), image)
 }
 
 /**

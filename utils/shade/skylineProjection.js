@@ -10,6 +10,11 @@ const MIN_ELEVATION_DEG = -10
 const MIN_VISIBLE_SPAN_DEG = 12
 /** The weight at the frame's side, where lens distortion and roll errors are largest. */
 const SIDE_WEIGHT = 0.4
+/**
+ * In a tilted frame a meridian crosses pixel columns, and can enter one far below its boundary,
+ * beside a wall that leans in perspective. Beyond this depth the previous column's row applies.
+ */
+const MAX_ENTRY_DEPTH_PX = 3
 
 function createElevationSamples(pose) {
   const samples = []
@@ -33,6 +38,7 @@ function traceMeridian(azimuthDeg, samples, rows, matrix, { width, height, focal
   let topDeg = null
   let bottomDeg = null
   let skylineDeg = null
+  let boundaryRow = null
   let lastSkyX = width / 2
   for (let index = 0; index < samples.length; index++) {
     const { elevationDeg, sine, cosine } = samples[index]
@@ -44,7 +50,8 @@ function traceMeridian(azimuthDeg, samples, rows, matrix, { width, height, focal
     bottomDeg = elevationDeg
     if (skylineDeg !== null) continue
     lastSkyX = x
-    if (y >= rows[x | 0]) skylineDeg = elevationDeg + ELEVATION_STEP_DEG / 2
+    if (boundaryRow === null || y - rows[x | 0] < MAX_ENTRY_DEPTH_PX) boundaryRow = rows[x | 0]
+    if (y >= boundaryRow) skylineDeg = elevationDeg + ELEVATION_STEP_DEG / 2
   }
   if (topDeg === null || topDeg - bottomDeg < MIN_VISIBLE_SPAN_DEG) return null
   return {

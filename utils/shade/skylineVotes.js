@@ -1,31 +1,42 @@
-// The votes of a scan: for each azimuth, a bounded list of { topDeg, skylineDeg, bottomDeg, weight }
-// (see skylineProjection.js). Every function returns a new value, so undo can keep the old one.
+// The votes of a scan: a bounded list of frames (see frameRegistration.js), each with one vote per
+// azimuth (see skylineProjection.js). Every function returns a new value, so undo can keep the old.
 
 import { createRange } from '../arrays'
 import { registerFrame } from './frameRegistration'
 import { AZIMUTH_COUNT, getAzimuthIndex } from './obstruction'
+import { resolveAzimuths } from './skylineConsensus'
 
-export const MAX_VOTES_PER_AZIMUTH = 9
-/** Votes whose frames end within this angle of each other show the same part of the meridian. */
-const SAME_VIEW_TOLERANCE_DEG = 10
+export const MAX_FRAME_COUNT = 48
+/** Votes whose `topDeg` is in the same band show the same part of their meridian. */
+const VIEW_BAND_DEG = 20
+const VIEW_BAND_COUNT = 5
 
 export function createSkylineVotes() {
-  return { byAzimuth: createRange(AZIMUTH_COUNT).map(() => []), headingRemainderDeg: 0 }
+  return { frames: [], headingRemainderDeg: 0 }
 }
 
-/** Drops the oldest vote of the most repeated view, so that a single look upwards survives. */
-function dropRedundantVote(azimuthVotes) {
-  const repeatCounts = azimuthVotes.map(
-    ({ topDeg }) =>
-      azimuthVotes.filter((other) => Math.abs(other.topDeg - topDeg) < SAME_VIEW_TOLERANCE_DEG)
-        .length,
+/** Drops the frame whose views are repeated most, so that a single look upwards survives. */
+function dropRedundantFrame(frames) {
+  const repeatCounts = new Uint8Array(AZIMUTH_COUNT * VIEW_BAND_COUNT)
+  const viewsByFrame = frames.map(({ votes }) =>
+    votes.map(({ azimuthIndex, topDeg }) => {
+      const band = topDeg > 0 ? (topDeg / VIEW_BAND_DEG) | 0 : 0
+      const view = azimuthIndex * VIEW_BAND_COUNT + band
+      repeatCounts[view]++
+      return view
+    }),
   )
-  const droppedIndex = repeatCounts.indexOf(Math.max(...repeatCounts))
-  return azimuthVotes.filter((_vote, index) => index !== droppedIndex)
+  // With the cube, one view that no other frame has outweighs a whole frame of repeated views.
+  const scores = viewsByFrame.map((views) =>
+    views.reduce((score, view) => score + 1 / repeatCounts[view] ** 3, 0),
+  )
+  const droppedIndex = scores.indexOf(Math.min(...scores))
+  return frames.filter((_frame, index) => index !== droppedIndex)
 }
 
-function raiseVote({ topDeg, skylineDeg, bottomDeg, weight }, pitchDeg) {
+function moveVote({ azimuthIndex, topDeg, skylineDeg, bottomDeg, weight }, shift, pitchDeg) {
   return {
+    azimuthIndex: getAzimuthIndex(azimuthIndex + shift),
     topDeg: topDeg + pitchDeg,
     skylineDeg: skylineDeg + pitchDeg,
     bottomDeg: bottomDeg + pitchDeg,
@@ -33,17 +44,12 @@ function raiseVote({ topDeg, skylineDeg, bottomDeg, weight }, pitchDeg) {
   }
 }
 
-/** Aligns a frame with the skyline mapped so far, and adds its votes. */
+/** Adds a frame, and aligns all frames with each other. */
 export function addObservation(votes, observation) {
-  const { shiftDeg, pitchDeg } = registerFrame(observation.votes, votes.byAzimuth)
-  const byAzimuth = [...votes.byAzimuth]
-  for (const vote of observation.votes) {
-    const index = getAzimuthIndex(vote.azimuthIndex + shiftDeg)
-    const isFull = byAzimuth[index].length >= MAX_VOTES_PER_AZIMUTH
-    const keptVotes = isFull ? dropRedundantVote(byAzimuth[index]) : byAzimuth[index]
-    byAzimuth[index] = [...keptVotes, raiseVote(vote, pitchDeg)]
-  }
-  return { ...votes, byAzimuth }
+  if (observation.votes.length === 0) return votes
+  const { frames } = votes
+  const keptFrames = frames.length < MAX_FRAME_COUNT ? frames : dropRedundantFrame(frames)
+  return { ...votes, frames: registerFrame(keptFrames, observation.votes) }
 }
 
 /**
@@ -54,11 +60,23 @@ export function rotateVotes(votes, headingDeg, pitchDeg) {
   const totalHeadingDeg = votes.headingRemainderDeg + headingDeg
   const shift = Math.round(totalHeadingDeg)
   return {
-    byAzimuth: createRange(AZIMUTH_COUNT).map((index) =>
-      votes.byAzimuth[getAzimuthIndex(index - shift)].map((vote) => raiseVote(vote, pitchDeg)),
-    ),
+    frames: votes.frames.map((frame) => ({
+      ...frame,
+      votes: frame.votes.map((vote) => moveVote(vote, shift, pitchDeg)),
+    })),
     headingRemainderDeg: totalHeadingDeg - shift,
   }
 }
 
-export { resolveSkyline } from './skylineConsensus'
+/** The result of resolveAzimuths for the corrected votes of all frames. */
+export function resolveSkyline({ frames }) {
+  const votesByAzimuth = createRange(AZIMUTH_COUNT).map(() => [])
+  for (const { votes, headingDeg, pitchDeg } of frames) {
+    const shift = Math.round(headingDeg)
+    for (let index = 0; index < votes.length; index++) {
+      const vote = moveVote(votes[index], shift, pitchDeg)
+      votesByAzimuth[vote.azimuthIndex].push(vote)
+    }
+  }
+  return resolveAzimuths(votesByAzimuth)
+}

@@ -93,6 +93,10 @@ describe('getScanGuidance', () => {
     ).toEqual({ action: 'done', target: null, missingPart: null, sunPathCoveragePct: 100 })
   })
 
+  test('is not done while the summer sunrise is missing', () => {
+    expect(getGuidance({ gaps: [[0, 55]], azimuthDeg: 90 }).action).toBe('turnLeft')
+  })
+
   test('needs the north too under the midnight sun', () => {
     expect(getGuidance({ gaps: [[0, 45]], azimuthDeg: 300, lat: 78 }).action).toBe('turnRight')
   })

@@ -4,7 +4,7 @@ import { getAzimuthIndex, UNKNOWN_ELEVATION_DEG } from '../../../utils/shade/obs
 import {
   addObservation,
   createSkylineVotes,
-  MAX_VOTES_PER_AZIMUTH,
+  MAX_FRAME_COUNT,
   resolveSkyline,
   rotateVotes,
 } from '../../../utils/shade/skylineVotes'
@@ -51,6 +51,13 @@ describe('resolveSkyline', () => {
       ...[15, 15, outlierDeg].map((skylineDeg) => createObservation(skylineDeg)),
     )
     expect(horizon[180]).toBe(15)
+  })
+
+  test('prefers the obstruction when as many frames missed it as saw it', () => {
+    const { horizon } = resolveObservations(
+      ...[10, 30, 10, 30].map((skylineDeg) => createObservation(skylineDeg)),
+    )
+    expect(horizon[180]).toBe(30)
   })
 
   test('gives a lower bound, not a height, where no sky was seen', () => {
@@ -105,34 +112,57 @@ describe('addObservation', () => {
     expect(votes).toEqual(createSkylineVotes())
   })
 
-  test('keeps a bounded number of votes through a ten-minute scan', () => {
+  test('keeps a bounded number of frames through a ten-minute scan', () => {
     const votes = collectVotes(...createRange(600).map(() => createObservation(10)))
-    expect(votes.byAzimuth.flat()).toHaveLength(21 * MAX_VOTES_PER_AZIMUTH)
+    expect(votes.frames).toHaveLength(MAX_FRAME_COUNT)
   })
 
   test('keeps a single look upwards through many level frames', () => {
-    const levelFrames = createRange(40).map(() => createObservation(90))
+    const levelFrames = createRange(2 * MAX_FRAME_COUNT).map(() => createObservation(90))
     expect(resolveObservations(createObservation(65, HIGH_VIEW), ...levelFrames).horizon[180]).toBe(
       65,
     )
   })
 
-  test('moves a frame with a heading error towards the mapped skyline', () => {
-    const createTower = (errorDeg, count) =>
-      createObservation(
-        (azimuthDeg) => (azimuthDeg >= 180 + errorDeg && azimuthDeg < 190 + errorDeg ? 30 : 5),
-        { startDeg: 165 + errorDeg, count },
-      )
-    const { horizon } = resolveObservations(createTower(0, 30), createTower(3, 40))
-    expect(horizon.findLastIndex((elevationDeg) => elevationDeg === 5)).toBe(205)
+  test('keeps the azimuths that only one frame saw through a ten-minute scan', () => {
+    const stillFrames = createRange(600).map(() => createObservation(10))
+    const { horizon } = resolveObservations(
+      createObservation(10, { startDeg: 168 }),
+      ...stillFrames,
+    )
+    expect(horizon[168]).toBe(10)
   })
 
-  test('moves a frame with a pitch error towards the mapped skyline', () => {
-    const { horizon } = resolveObservations(
-      createObservation(10),
-      createObservation(12, { count: 40 }),
+  test('ignores a frame without votes', () => {
+    expect(collectVotes({ votes: [] })).toEqual(createSkylineVotes())
+  })
+
+  test.each([180, 355])('averages the heading errors of frames of a tower at %i°', (towerDeg) => {
+    const createTower = (errorDeg) =>
+      createObservation(
+        (azimuthDeg) => (getAzimuthIndex(azimuthDeg - towerDeg - errorDeg) < 10 ? 30 : 5),
+        { startDeg: towerDeg - 15 + errorDeg, count: 40 },
+      )
+    const { horizon } = resolveObservations(...[2, 2, -1, -3].map(createTower))
+    const elevationsDeg = [-1, 0, 9, 10].map(
+      (offset) => horizon[getAzimuthIndex(towerDeg + offset)],
     )
-    expect(horizon[205]).toBe(10.8)
+    expect(elevationsDeg).toEqual([5, 30, 30, 5])
+  })
+
+  test('corrects the pitch of an earlier frame as much as that of a later one', () => {
+    const { horizon } = resolveObservations(
+      createObservation(10, { startDeg: 160, count: 30 }),
+      createObservation(12, { count: 30 }),
+    )
+    expect([horizon[160], horizon[199]]).toEqual([expect.closeTo(11, 0), expect.closeTo(11, 0)])
+  })
+
+  test('leaves the headings of a level skyline to the compass', () => {
+    const { horizon } = resolveObservations(
+      ...[170, 180].map((startDeg) => createObservation(10, { startDeg, count: 35 })),
+    )
+    expect([horizon.indexOf(10), horizon.lastIndexOf(10)]).toEqual([170, 214])
   })
 })
 
